@@ -1,0 +1,162 @@
+import pLimit from 'p-limit'
+
+import type { Rule } from '../rules/rule'
+import { toTimestamp } from '../timestamps'
+
+import { type FileProblem, isAfterReset, type RuleChange, type Snapshot } from './containerFiles'
+import { isNewerRecord, mergeRecords, type RecordSet } from './mergeRecords'
+import type { RuleStore } from './ruleStore'
+
+/** The keys that one extension instance keeps in `storage.local`. */
+export interface ExtensionCache {
+  snapshot: (Snapshot & { skippedRecordCount: number }) | null
+  /** Change files that the app has not merged yet, by batch id. */
+  batches: Record<string, RuleChange[]>
+  /** Changes that the container has not confirmed. */
+  outbox: RuleChange[]
+}
+
+export interface ExtensionReplicaDependencies {
+  ruleStore: RuleStore
+  readCache(): Promise<Partial<ExtensionCache>>
+  /** Writes the given keys in one transaction. */
+  writeCache(entries: Partial<ExtensionCache>): Promise<void>
+  getTime(): number
+  createId(): string
+}
+
+export interface ExtensionData extends RecordSet {
+  defaultIdentityId: string | null
+  skippedRecordCount: number
+}
+
+/** One extension instance's copy of the data. Only `synchronize` waits for the container. */
+export interface ExtensionReplica {
+  /** Returns the same object until the data changes. */
+  getData(): ExtensionData
+  getFileProblem(): FileProblem | null
+  hasUnsavedChanges(): boolean
+  /** Persists `rules` in the outbox. On rejection the data is unchanged. */
+  commitRules(rules: readonly Rule[]): Promise<void>
+  /** Reads the container, then writes the outbox to it. Calls must not overlap. */
+  synchronize(): Promise<void>
+}
+
+/** At this count the change files are compacted into one, which bounds the cost of a refresh. */
+const MAX_BATCH_COUNT = 32
+
+export async function loadExtensionReplica(dependencies: ExtensionReplicaDependencies): Promise<ExtensionReplica> {
+  const { ruleStore, readCache, writeCache, getTime, createId } = dependencies
+  const enqueueCacheWrite = pLimit(1)
+  let cache: ExtensionCache = { snapshot: null, batches: {}, outbox: [], ...(await readCache()) }
+  let data: ExtensionData | null = null
+  let fileProblem: FileProblem | null = null
+
+  function updateCache(getEntries: () => Partial<ExtensionCache>, changesData: boolean): Promise<void> {
+    return enqueueCacheWrite(async () => {
+      const entries = getEntries()
+      await writeCache(entries)
+      cache = { ...cache, ...entries }
+      if (changesData) data = null
+    })
+  }
+
+  /** Reads changes before the snapshot, the reverse of the app's write order, so that no record is missed. */
+  async function readContainer(): Promise<void> {
+    const batches: ExtensionCache['batches'] = {}
+    let problem: FileProblem | null = null
+    for (const batchId of await ruleStore.listChangeBatchIds()) {
+      const cachedChanges = cache.batches[batchId]
+      if (cachedChanges) {
+        batches[batchId] = cachedChanges
+        continue
+      }
+      const file = await ruleStore.readChangeBatch(batchId)
+      // The app merged the file, or another instance compacted it into a file that the listing lacks.
+      if (file.status === 'missing') return readContainer()
+      if (file.status === 'ok') batches[batchId] = file.value
+      else problem = file.status
+    }
+
+    const entries: Partial<ExtensionCache> = {}
+    if ((await ruleStore.readSnapshotRevision()) !== cache.snapshot?.revision) {
+      const file = await ruleStore.readSnapshot()
+      if (file.status === 'ok') {
+        const { value, skippedRecordCount } = file
+        if (value.revision !== cache.snapshot?.revision) entries.snapshot = { ...value, skippedRecordCount }
+      } else if (file.status === 'missing') {
+        if (cache.snapshot) entries.snapshot = null
+      } else {
+        problem = file.status
+        // A deleted change file may exist only inside the snapshot that failed to parse.
+        Object.assign(batches, cache.batches)
+      }
+    }
+
+    const batchIds = Object.keys(batches)
+    const hasSameBatches =
+      batchIds.length === Object.keys(cache.batches).length && batchIds.every(batchId => batchId in cache.batches)
+    if (!hasSameBatches) entries.batches = batches
+    if (Object.keys(entries).length > 0) await updateCache(() => entries, true)
+    fileProblem = problem
+  }
+
+  async function flushOutbox(): Promise<void> {
+    const { outbox, batches } = cache
+    if (outbox.length === 0) return
+    const shouldCompact = fileProblem === null && Object.keys(batches).length >= MAX_BATCH_COUNT
+    const changes = shouldCompact ? selectCurrentChanges(cache) : outbox
+    const batchId = createId()
+    await ruleStore.writeChangeBatch(batchId, changes)
+    const confirmedChanges = new Set(outbox)
+    await updateCache(
+      () => ({
+        batches: { ...(shouldCompact ? {} : batches), [batchId]: changes },
+        outbox: cache.outbox.filter(change => !confirmedChanges.has(change)),
+      }),
+      false,
+    )
+    if (!shouldCompact) return
+    for (const compactedId of Object.keys(batches)) await ruleStore.deleteChangeBatch(compactedId)
+  }
+
+  return {
+    getData: () => (data ??= deriveData(cache)),
+    getFileProblem: () => fileProblem,
+    hasUnsavedChanges: () => cache.outbox.length > 0,
+    commitRules(rules) {
+      const changedAt = toTimestamp(getTime())
+      const ruleIds = new Set(rules.map(rule => rule.id))
+      const changes = rules.map(rule => ({ changedAt, rule }))
+      return updateCache(
+        () => ({ outbox: [...cache.outbox.filter(({ rule }) => !ruleIds.has(rule.id)), ...changes] }),
+        true,
+      )
+    },
+    async synchronize() {
+      await readContainer()
+      await flushOutbox()
+    },
+  }
+}
+
+/** Returns the newest change of each rule since the last reset. */
+function selectCurrentChanges({ snapshot, batches, outbox }: ExtensionCache): RuleChange[] {
+  const changesByRuleId = new Map<string, RuleChange>()
+  for (const change of [...Object.values(batches).flat(), ...outbox]) {
+    if (!isAfterReset(change, snapshot?.resetAt ?? null)) continue
+    const newest = changesByRuleId.get(change.rule.id)
+    if (!newest || isNewerRecord(change.rule, newest.rule)) changesByRuleId.set(change.rule.id, change)
+  }
+  return [...changesByRuleId.values()]
+}
+
+function deriveData(cache: ExtensionCache): ExtensionData {
+  const { snapshot } = cache
+  const changedRules = selectCurrentChanges(cache).map(change => change.rule)
+  return {
+    ...mergeRecords(snapshot ?? { rules: [], identities: [] }, { rules: changedRules, identities: [] }),
+    defaultIdentityId: snapshot?.settings.defaultIdentityId ?? null,
+    skippedRecordCount: snapshot?.skippedRecordCount ?? 0,
+  }
+}

@@ -1,0 +1,79 @@
+import type { Identity } from '../identities/identity'
+import { createUniqueName, getNameKey } from '../identities/identityNames'
+import { getPatternKey, type Rule } from '../rules/rule'
+import { compareRules } from '../rules/ruleOrder'
+import { applyAutomaticEdit } from '../timestamps'
+
+/** Rules and custom identities, tombstones included. */
+export interface RecordSet {
+  rules: readonly Rule[]
+  identities: readonly Identity[]
+}
+
+type StoredRecord = Rule | Identity
+
+/**
+ * Merges two record sets by last writer wins, then resolves duplicate patterns and names. The result is sorted and
+ * does not depend on argument order. A record of `current` that did not change keeps its object identity.
+ */
+export function mergeRecords(current: RecordSet, incoming: RecordSet): RecordSet {
+  return {
+    rules: deleteDuplicateRules(mergeById(current.rules, incoming.rules)).sort(compareRules),
+    identities: renameDuplicateIdentities(mergeById(current.identities, incoming.identities).sort(compareCreation)),
+  }
+}
+
+/** A key whose string order is the last-writer-wins order. A timestamp tie goes to a tombstone, then by content. */
+export function getVersionKey(record: StoredRecord): string {
+  return `${record.updatedAt}${Number(record.deleted)}${JSON.stringify(record, Object.keys(record).sort())}`
+}
+
+export function isNewerRecord(candidate: StoredRecord, other: StoredRecord): boolean {
+  if (candidate.updatedAt !== other.updatedAt) return candidate.updatedAt > other.updatedAt
+  return candidate !== other && getVersionKey(candidate) > getVersionKey(other)
+}
+
+function mergeById<Item extends StoredRecord>(current: readonly Item[], incoming: readonly Item[]): Item[] {
+  return [...selectNewestByKey([...current, ...incoming], record => record.id).values()]
+}
+
+function selectNewestByKey<Item extends StoredRecord>(
+  records: readonly Item[],
+  getKey: (record: Item) => string,
+): Map<string, Item> {
+  const newestByKey = new Map<string, Item>()
+  for (const record of records) {
+    const key = getKey(record)
+    const newest = newestByKey.get(key)
+    if (!newest || isNewerRecord(record, newest)) newestByKey.set(key, record)
+  }
+  return newestByKey
+}
+
+function deleteDuplicateRules(rules: Rule[]): Rule[] {
+  const liveRules = rules.filter(rule => !rule.deleted)
+  const newestByPattern = selectNewestByKey(liveRules, getPatternKey)
+  if (newestByPattern.size === liveRules.length) return rules
+  const keptRules = new Set(newestByPattern.values())
+  return rules.map(rule => (rule.deleted || keptRules.has(rule) ? rule : applyAutomaticEdit(rule, { deleted: true })))
+}
+
+function compareCreation(first: Identity, second: Identity): number {
+  return first.createdAt + first.id < second.createdAt + second.id ? -1 : 1
+}
+
+/** The identity that was created first keeps a contested name. */
+function renameDuplicateIdentities(identities: Identity[]): Identity[] {
+  const usedNameKeys = new Set(identities.filter(identity => !identity.deleted).map(({ name }) => getNameKey(name)))
+  const visitedNameKeys = new Set<string>()
+  return identities.map(identity => {
+    if (identity.deleted) return identity
+    if (!visitedNameKeys.has(getNameKey(identity.name))) {
+      visitedNameKeys.add(getNameKey(identity.name))
+      return identity
+    }
+    const name = createUniqueName(identity.name, usedNameKeys)
+    usedNameKeys.add(getNameKey(name))
+    return applyAutomaticEdit(identity, { name })
+  })
+}

@@ -1,0 +1,30 @@
+import * as v from 'valibot'
+
+/** The fixed-width form of `Date.toISOString`, in which string order equals time order. */
+export const TimestampSchema = v.pipe(
+  v.string(),
+  v.regex(/^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/),
+)
+
+export const DAY_MS = 24 * 60 * 60 * 1000
+
+export function toTimestamp(epochMs: number): string {
+  return new Date(epochMs).toISOString()
+}
+
+/** Applies a user's edit. The result supersedes `record` even when `nowMs` comes from a slow clock. */
+export function applyUserEdit<Item extends { updatedAt: string }>(
+  record: Item,
+  fields: NoInfer<Partial<Item>>,
+  nowMs: number,
+): Item {
+  return { ...record, ...fields, updatedAt: toTimestamp(Math.max(nowMs, Date.parse(record.updatedAt) + 1)) }
+}
+
+/** Applies a write that no user requested. It supersedes `record`, but not a later edit from another device. */
+export function applyAutomaticEdit<Item extends { updatedAt: string }>(
+  record: Item,
+  fields: NoInfer<Partial<Item>>,
+): Item {
+  return { ...record, ...fields, updatedAt: toTimestamp(Date.parse(record.updatedAt) + 1) }
+}
