@@ -1,0 +1,33 @@
+import { mkdir, writeFile } from 'node:fs/promises'
+import path from 'node:path'
+
+import { build } from 'esbuild'
+
+import { generateRecordFiles, OVERRIDE_PATH, RESOLVER_PATH } from '../extension/content/contentFiles'
+
+const SOURCE_DIRECTORY = path.join(__dirname, '../extension')
+
+async function bundleEntryPoints(outputDirectory: string): Promise<void> {
+  await build({
+    entryPoints: [RESOLVER_PATH, OVERRIDE_PATH].map(file => path.join(SOURCE_DIRECTORY, file.replace(/js$/, 'ts'))),
+    outbase: SOURCE_DIRECTORY,
+    outdir: outputDirectory,
+    bundle: true,
+    minify: true,
+    format: 'iife',
+    target: 'safari26',
+  })
+}
+
+async function writeRecordFiles(outputDirectory: string): Promise<void> {
+  for (const [relativePath, source] of generateRecordFiles()) {
+    const filePath = path.join(outputDirectory, relativePath)
+    await mkdir(path.dirname(filePath), { recursive: true })
+    await writeFile(filePath, source)
+  }
+}
+
+/** Writes the content scripts under content/ in `outputDirectory`, the root of the built extension. */
+export async function buildContentScripts(outputDirectory: string): Promise<void> {
+  await Promise.all([bundleEntryPoints(outputDirectory), writeRecordFiles(outputDirectory)])
+}
