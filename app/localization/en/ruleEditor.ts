@@ -1,0 +1,4 @@
+export const ruleEditor = {
+  addTitle: 'New rule',
+  editTitle: 'Edit rule',
+} as const

@@ -1,0 +1,4 @@
+export const rules = {
+  title: 'Rules',
+  addRule: 'Add rule',
+} as const

@@ -1,0 +1,15 @@
+import { registerRootComponent } from 'expo'
+import type { ReactElement } from 'react'
+
+import { App } from '../../App'
+
+import { createDevServices } from './createDevServices'
+import { loadDevOptions } from './devOptions'
+
+const services = createDevServices(loadDevOptions())
+
+function DevApp(): ReactElement {
+  return <App services={services} />
+}
+
+registerRootComponent(DevApp)
