@@ -5,17 +5,16 @@ import { build } from 'esbuild'
 
 import { generateRecordFiles, OVERRIDE_PATH, RESOLVER_PATH } from '../extension/content/contentFiles'
 
-const SOURCE_DIRECTORY = path.join(__dirname, '../extension')
+import { BUNDLE_OPTIONS, PROJECT_DIRECTORY } from './bundleOptions'
+
+const SOURCE_DIRECTORY = path.join(PROJECT_DIRECTORY, 'extension')
 
 async function bundleEntryPoints(outputDirectory: string): Promise<void> {
   await build({
+    ...BUNDLE_OPTIONS,
     entryPoints: [RESOLVER_PATH, OVERRIDE_PATH].map(file => path.join(SOURCE_DIRECTORY, file.replace(/js$/, 'ts'))),
     outbase: SOURCE_DIRECTORY,
     outdir: outputDirectory,
-    bundle: true,
-    minify: true,
-    format: 'iife',
-    target: 'safari26',
   })
 }
 

@@ -1,4 +1,4 @@
-import { CUTOFF_RECORD, DEFAULT_RECORD, DOMAIN_RECORD, encodeRecords, LINE_SEPARATOR, type PageRecord } from './records'
+import { CUTOFF_RECORD, DEFAULT_RECORD, DOMAIN_RECORD, encodeRecord, LINE_SEPARATOR, type PageRecord } from './records'
 
 // A content script cannot read storage before the page's first script runs, and a registration takes no arguments.
 // Its list of bundled files therefore carries the records: a marker file holds a whole record, and a symbol file
@@ -41,7 +41,7 @@ export function findMarkerPath(record: PageRecord): string | null {
 }
 
 export function getSymbolPaths(record: PageRecord, version: string): string[] {
-  return [...encodeRecords([record], version), LINE_SEPARATOR].map(formatSymbolPath)
+  return [...encodeRecord(record, version)].map(formatSymbolPath)
 }
 
 /** Returns the source of every marker and symbol file, by its path in the extension. */
@@ -56,7 +56,7 @@ export function generateRecordFiles(): Map<string, string> {
   }
   for (const record of MARKER_RECORDS) {
     // The leading separator terminates a preceding line whose own separator the engine skipped as a repeated file.
-    files.set(formatMarkerPath(record), formatSource(LINE_SEPARATOR + encodeRecords([record], '') + LINE_SEPARATOR))
+    files.set(formatMarkerPath(record), formatSource(LINE_SEPARATOR + encodeRecord(record, '')))
   }
   return files
 }

@@ -1,7 +1,7 @@
 // Entry point in the MAIN world. It defines no global and receives only this frame's identity.
 
 import { findCreatorWindow, type FrameWindow, isBlankFrame } from './blankFrames'
-import { dispatchSettings, INHERIT_EVENT, type OverrideSettings, SETTINGS_EVENT } from './overrideEvents'
+import { dispatchSettings, INHERIT_EVENT, type OverrideSettings, READY_EVENT, SETTINGS_EVENT } from './overrideEvents'
 import { patchWindow } from './patchWindow'
 import { createPropertyPatcher } from './propertyPatcher'
 
@@ -54,4 +54,5 @@ function installOverride(view: FrameWindow): void {
 }
 
 installOverride(window)
+dispatchEvent(new Event(READY_EVENT))
 findCreatorWindow()?.dispatchEvent(new CustomEvent(INHERIT_EVENT, { detail: window }))

@@ -3,6 +3,9 @@ import type { PageIdentity } from '../../core/identities/pageIdentity'
 /** `detail` is the JSON of `OverrideSettings | null`, since only a primitive crosses worlds unchanged. */
 export const SETTINGS_EVENT = 'siteguise-settings'
 
+/** Dispatched by the override once it listens for `SETTINGS_EVENT`. */
+export const READY_EVENT = 'siteguise-ready'
+
 /** Dispatched on the creator of a blank frame, within the MAIN world. `detail` is the blank frame's window. */
 export const INHERIT_EVENT = 'siteguise-inherit'
 

@@ -37,38 +37,32 @@ export type PageRecord = DomainRecord | DefaultRecord | CutoffRecord | UrlRecord
 
 export const LINE_SEPARATOR = '\n'
 
-/** The JSON opens with a repeated character, so a line from an engine that skips repeated files does not match. */
-const INTACT_LINE = /^(\w*)(\[\[.*)$/
+/** A record is wrapped in a second array: an engine that skips repeated files cannot produce the two brackets. */
+const INTACT_LINE = /^(\w*)\[(\[.*)\]$/
 
-/** Returns one line of printable ASCII. `version` is alphanumeric, or empty in a marker file. */
-export function encodeRecords(records: readonly PageRecord[], version: string): string {
+/** Returns one terminated line of printable ASCII. `version` is alphanumeric, or empty in a marker file. */
+export function encodeRecord(record: PageRecord, version: string): string {
   const escapeCharacter = (character: string): string => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`
-  return version + JSON.stringify(records).replace(/[^ -~]/g, escapeCharacter)
+  return version + JSON.stringify([record]).replace(/[^ -~]/g, escapeCharacter) + LINE_SEPARATOR
 }
 
-export interface DecodedRecords {
-  records: PageRecord[]
-  hasCorruptLine: boolean
-}
-
-export function decodeRecords(text: string): DecodedRecords {
-  const records: PageRecord[] = []
-  let hasCorruptLine = false
-  let previousVersion = ''
-  let previousVersionEndIndex = 0
-  for (const line of text.split(LINE_SEPARATOR)) {
-    const [, version, json] = INTACT_LINE.exec(line) ?? []
-    if (!json) {
-      hasCorruptLine ||= line !== ''
-      continue
-    }
-    // Safari may replay unregistered scripts ahead of the current ones.
-    if (version && version !== previousVersion) records.splice(0, previousVersionEndIndex)
-    records.push(...(JSON.parse(json) as PageRecord[]))
-    if (version) {
-      previousVersion = version
-      previousVersionEndIndex = records.length
-    }
+function parseLine(line: string): { version: string; record: PageRecord } | null {
+  const [, version = '', json = ''] = INTACT_LINE.exec(line) ?? []
+  try {
+    return { version, record: JSON.parse(json) }
+  } catch {
+    return null
   }
-  return { records, hasCorruptLine }
+}
+
+export function decodeRecords(text: string): { records: PageRecord[]; hasCorruptLine: boolean } {
+  const lines = text.split(LINE_SEPARATOR).filter(Boolean).map(parseLine)
+  const intactLines = lines.filter(line => line !== null)
+  // Safari may replay unregistered scripts ahead of the current ones.
+  const currentVersion = intactLines.findLast(({ version }) => version)?.version
+  const lastStaleIndex = intactLines.findLastIndex(({ version }) => version && version !== currentVersion)
+  return {
+    records: intactLines.slice(lastStaleIndex + 1).map(({ record }) => record),
+    hasCorruptLine: intactLines.length < lines.length,
+  }
 }

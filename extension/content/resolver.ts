@@ -5,6 +5,7 @@ import { toMatchTarget } from '../../core/rules/matcher'
 
 import { findCreatorWindow } from './blankFrames'
 import { enforceDesktopViewport, getDesktopScreenSize } from './desktopLayout'
+import { isAtDocumentStart, observeRecords } from './observeRecords'
 import { dispatchSettings, type OverrideSettings } from './overrideEvents'
 import { decodeRecords } from './records'
 import { type FrameResolution, VERIFY_MESSAGE_TYPE } from './resolverProtocol'
@@ -23,15 +24,6 @@ function applyIdentity(identity: PageIdentity | null): boolean {
   return dispatchSettings(window, JSON.stringify(settings))
 }
 
-/** Returns whether the result needs verification. A web page that no record applies to sends no message. */
-function applyRecords(): boolean {
-  const { records, hasCorruptLine } = decodeRecords(document.siteguiseText?.join('') ?? '')
-  const target = toMatchTarget(location.href)
-  const identity = selectIdentity(records, target)
-  applyIdentity(identity ?? null)
-  return identity !== undefined || hasCorruptLine || !target
-}
-
 /** The records may be stale or incomplete, and they do not depend on the top page. */
 async function verifyIdentity(): Promise<void> {
   const resolution = await chrome.runtime
@@ -41,24 +33,21 @@ async function verifyIdentity(): Promise<void> {
   if (resolution) applyIdentity(resolution.identity)
 }
 
-function isAtDocumentStart(): boolean {
-  return document.readyState === 'loading' && !document.head
+function applyRecords(text: string, isFinal: boolean): void {
+  const { records, hasCorruptLine } = decodeRecords(text)
+  const target = toMatchTarget(location.href)
+  const identity = selectIdentity(records, target)
+  applyIdentity(identity ?? null)
+  const isUnmatchedWebPage = identity === undefined && target !== null && !hasCorruptLine
+  if (isFinal && !isUnmatchedWebPage) void verifyIdentity()
 }
 
 function startResolver(): void {
-  // Registrations run in no defined order, but all of them run before the parser inserts the head. The parser delivers
-  // mutation records before it executes a script, so this observer sees every record and still precedes the page.
-  const parserObserver = new MutationObserver(() => {
-    // Another extension can modify the document between two registrations.
-    if (isAtDocumentStart() && document.contentType === 'text/html') return
-    parserObserver.disconnect()
-    if (applyRecords()) void verifyIdentity()
-  })
   // Safari also runs a new registration in open pages, which must keep the identity that they were loaded with.
-  if (isAtDocumentStart() && !findCreatorWindow()) parserObserver.observe(document, { childList: true, subtree: true })
-
+  const acceptsRecords = isAtDocumentStart() && !findCreatorWindow()
+  const stopObserving = acceptsRecords ? observeRecords(applyRecords) : null
   document.siteguiseApplyIdentity = identity => {
-    parserObserver.disconnect()
+    stopObserving?.()
     return applyIdentity(identity)
   }
 }

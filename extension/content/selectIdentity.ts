@@ -26,9 +26,7 @@ function findUrlRuleIndex(records: readonly PageRecord[], target: MatchTarget): 
     )?.[2]
 }
 
-function findDomainRuleIndex(records: readonly PageRecord[], target: MatchTarget | null): number | undefined {
-  // A match pattern may ignore the trailing dot of a host, which a domain rule does not.
-  if (target?.host.endsWith('.')) return undefined
+function findDomainRuleIndex(records: readonly PageRecord[]): number | undefined {
   return records
     .filter(record => record[0] === DOMAIN_RECORD)
     .sort(([, firstLevel], [, secondLevel]) => firstLevel - secondLevel)[0]?.[2]
@@ -53,11 +51,13 @@ export function selectIdentity(
   records: readonly PageRecord[],
   target: MatchTarget | null,
 ): PageIdentity | null | undefined {
+  // A match pattern may ignore the trailing dot of a host, which a domain rule does not.
+  const excludedKinds = target?.host.endsWith('.') ? [DOMAIN_RECORD, CUTOFF_RECORD] : []
   // Current records never tie. A stale marker runs first, so the later record wins a tie.
-  const newestFirst = [...records].reverse()
+  const newestFirst = records.filter(([kind]) => !excludedKinds.includes(kind)).reverse()
   const identityIndex =
     (target && findUrlRuleIndex(newestFirst, target)) ??
-    findDomainRuleIndex(newestFirst, target) ??
+    findDomainRuleIndex(newestFirst) ??
     newestFirst.find(([kind]) => kind === DEFAULT_RECORD)?.[1]
   return identityIndex === undefined ? undefined : getIndexedIdentity(newestFirst, identityIndex)
 }
