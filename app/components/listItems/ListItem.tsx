@@ -1,0 +1,74 @@
+import type { ReactElement, ReactNode } from 'react'
+import { type AccessibilityProps, Pressable, View } from 'react-native'
+
+import { createThemedStyles } from '../../hooks/useTheme'
+import { DISABLED_OPACITY, SPACING, type Tone } from '../../theme'
+import { Icon, type IconName } from '../icons/Icon'
+import { IconCircle } from '../icons/IconCircle'
+import { Text } from '../texts/Text'
+
+interface ListItemProps extends Pick<AccessibilityProps, 'role' | 'aria-checked'> {
+  icon: IconName
+  tone?: Tone
+  title: string
+  subtitle?: string
+  /** Defaults to a chevron when `onPress` is given. */
+  trailing?: ReactNode
+  isDisabled?: boolean
+  onPress?(): void
+}
+
+export function ListItem({
+  icon,
+  tone,
+  title,
+  subtitle,
+  isDisabled,
+  onPress,
+  trailing = onPress && <Icon name="chevron-right" color="textMuted" />,
+  ...accessibilityProps
+}: ListItemProps): ReactElement {
+  const styles = useStyles()
+  const content = (
+    <>
+      <IconCircle name={icon} tone={tone} />
+      <View style={styles.texts}>
+        <Text variant="bodyStrong" color={tone === 'error' ? 'error' : 'text'}>
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text variant="caption" color="textMuted">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {trailing}
+    </>
+  )
+  if (!onPress) return <View style={styles.item}>{content}</View>
+  return (
+    <Pressable
+      role="button"
+      aria-label={subtitle ? `${title}, ${subtitle}` : title}
+      {...accessibilityProps}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={({ pressed }) => [styles.item, pressed && styles.pressed, isDisabled && styles.disabled]}>
+      {content}
+    </Pressable>
+  )
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  item: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.gutter,
+    paddingVertical: SPACING.md,
+    outlineOffset: -2,
+  },
+  pressed: { backgroundColor: colors.border },
+  disabled: { opacity: DISABLED_OPACITY },
+  texts: { flex: 1, gap: 1 },
+}))

@@ -1,0 +1,27 @@
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  delete: 'Delete',
+  dismiss: 'Dismiss',
+  retry: 'Try again',
+  save: 'Save',
+  undo: 'Undo',
+  defaultIdentity: 'Default identity',
+  presets: 'Presets',
+  custom: 'Custom',
+  ruleCounter_zero: '0 rules',
+  ruleCounter_one: '1 rule, {{activeCount, number}} active',
+  ruleCounter_other: '{{count, number}} rules, {{activeCount, number}} active',
+  matchTypes: { domain: 'DOMAIN', prefix: 'PREFIX', regex: 'REGEX' },
+  discard: {
+    title: 'Discard changes?',
+    message: 'What you entered has not been saved.',
+    confirm: 'Discard changes',
+    cancel: 'Keep editing',
+  },
+  identityPicker: {
+    defaultDetail: 'Currently {{name}}',
+    noChangeDetail: 'Websites see Safari as it is',
+  },
+} as const
