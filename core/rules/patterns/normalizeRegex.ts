@@ -3,7 +3,7 @@ import type { Result } from '../../result'
 
 import { rewriteRegex } from './rewriteRegex'
 
-const REGEX_LITERAL = /^\/(.+)\/([dgimsuvy]*)$/
+const REGEX_LITERAL = /^\/((?:\\.|[^\\])+)\/([dgimsuvy]*)$/
 const ESCAPE_OR_CLASS = /\\.|\[(?:\\.|[^\\\]])*\]/g
 
 /** Validates `text`, and removes the delimiters of a pasted JavaScript literal. */

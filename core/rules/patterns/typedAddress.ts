@@ -26,14 +26,16 @@ const DEFAULT_PORTS: Record<string, string> = { http: '80', https: '443' }
 const QUOTED_ADDRESS = /^["'`<‘“„«]([^]*)["'`>’”“»]$/
 /** Also accepts `https:/host` and `https//host`, which would otherwise yield the host `https`. */
 const SCHEME = /^(?:(https?)(?::[/\\]*|\/\/)|([a-z*][a-z\d+*-]*):\/\/|\/\/)/i
+const ANY_PORT = /^([^/]*(?:\/\/[^/?]*)?:)\*(?:\/\*?)?$/
 const ADDRESS_PARTS = /^([^/\\?#]*@)?([^/\\?#]*)([^#]*)([^]*)$/
 const HOST_AND_PORT = /^(\[[^\]]*\]?|[^:]*)(?::([^]*))?$/
 const UNBRACKETED_IPV6_ADDRESS = /^[\da-f]*:[\da-f]*:[\da-f:.]*$/i
+const FULL_WIDTH_PORT_CHARACTERS = /[\uff10-\uff1a]+/g
 const LOCAL_HOST = /^[^.]*$|\.local(?:host)?$/
 const ADDRESS_LIST_MESSAGE = 'Enter one address, without spaces or line breaks.'
 
 export function parseTypedAddress(input: string): Result<TypedAddress> {
-  const text = cleanPastedText(input).replace(QUOTED_ADDRESS, '$1').trim()
+  const text = cleanPastedText(input).replace(QUOTED_ADDRESS, '$1').trim().replace(ANY_PORT, '$1')
   const [schemeText = '', webScheme, otherScheme] = SCHEME.exec(text) ?? []
   const [, credentials, authority = '', pathAndQuery = '', fragment = ''] =
     ADDRESS_PARTS.exec(text.slice(schemeText.length)) ?? []
@@ -41,13 +43,15 @@ export function parseTypedAddress(input: string): Result<TypedAddress> {
     return createFailure(ADDRESS_LIST_MESSAGE)
   }
 
-  const bracketedAuthority = UNBRACKETED_IPV6_ADDRESS.test(authority) ? `[${authority}]` : authority
-  const [, typedHost = '', typedPort] = HOST_AND_PORT.exec(bracketedAuthority) ?? []
+  const [, typedHost = '', typedPort] = HOST_AND_PORT.exec(normalizeAuthority(authority)) ?? []
   if (typedPort && !(/^\d+$/.test(typedPort) && Number(typedPort) <= MAX_PORT)) {
     return createFailure(`A port must be a number up to ${MAX_PORT}.`, `:${typedPort}`)
   }
   const host = encodeHost(typedHost)
-  if (host === null) return createFailure('This is not a valid domain or IP address.', typedHost)
+  // Decoding can produce a delimiter, which would move the end of the host.
+  if (host === null || (!typedHost.startsWith('[') && /[/:[]/.test(host))) {
+    return createFailure('This is not a valid domain or IP address.', typedHost)
+  }
 
   return createSuccess({
     scheme: (webScheme ?? otherScheme ?? '').toLowerCase(),
@@ -81,11 +85,21 @@ export function serializePathAndQuery(pathAndQuery: string): string {
   return new URL(origin + pathAndQuery).href.slice(origin.length)
 }
 
+function normalizeAuthority(authority: string): string {
+  const text = authority.replace(FULL_WIDTH_PORT_CHARACTERS, characters => characters.normalize('NFKC'))
+  return UNBRACKETED_IPV6_ADDRESS.test(text) ? `[${text}]` : text
+}
+
 /** Expo's `URL` does not implement IDNA, so tr46 encodes the host, with the options of the URL Standard. */
 function encodeHost(typedHost: string): string | null {
   if (typedHost.startsWith('[')) return serializeIpv6Address(typedHost)
-  if (!/[^ -~]|xn--/i.test(typedHost)) return typedHost.toLowerCase()
+  if (!/[^ -~]|%|xn--/i.test(typedHost)) return typedHost.toLowerCase()
   // Smart punctuation replaces `--` with an em dash and `-` with an en dash.
   const host = typedHost.replace(/\u2014/g, '--').replace(/[\u2010-\u2013\u2212]/g, '-')
-  return toASCII(host, { checkBidi: true, checkJoiners: true })
+  try {
+    return toASCII(decodeURIComponent(host), { checkBidi: true, checkJoiners: true })
+  } catch {
+    // The percent-encoding is malformed.
+    return null
+  }
 }

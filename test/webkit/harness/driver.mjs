@@ -1,6 +1,5 @@
 // Runs in gjs. Reads one JSON command per line of stdin and writes one JSON reply per line of stdout, in order.
 /* eslint-disable import/no-unresolved -- gjs provides these modules. */
-/* global print */
 import 'cairo'
 import Gio from 'gi://Gio'
 import GLib from 'gi://GLib'

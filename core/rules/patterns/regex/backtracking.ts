@@ -1,4 +1,5 @@
 import { buildAutomaton, type CharacterState, computeClosure, type State } from './automaton'
+import { countSharedCharacters } from './characterSet'
 import { RegexError } from './regexError'
 import { countCopies, listNodes, type Sequence } from './regexNode'
 
@@ -60,11 +61,11 @@ function exceedsMergeCost(sequence: Sequence, maxCost: number): boolean {
   }
 
   function visitPair(first: CharacterState, second: CharacterState): void {
-    const sharedCount = [...first.characters].filter(character => second.characters.includes(character)).length
+    const sharedCount = countSharedCharacters(first.characters, second.characters)
     if (sharedCount === 0) return
     const states = first === second ? [first.next] : [first.next, second.next]
     const isDelimited = sharedCount === 1
-    pairsByKey.set(`${states.map(state => state.id).sort()} ${isDelimited}`, { states, isDelimited })
+    pairsByKey.set(`${states[0]?.id} ${states[1]?.id} ${isDelimited}`, { states, isDelimited })
   }
 
   for (const { states, isDelimited } of pairsByKey.values()) {

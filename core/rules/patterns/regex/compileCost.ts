@@ -1,9 +1,9 @@
 import { buildAutomaton, type Closure, computeClosure, consumeCharacter } from './automaton'
-import { URL_CHARACTERS } from './characterSet'
+import { selectDistinctCharacters } from './characterSet'
 import { quantifySequence } from './expandSequence'
 import type { Filter } from './filters'
 import { RegexError } from './regexError'
-import { getCharacterNode, listNodes, type RegexNode, type Sequence } from './regexNode'
+import { getCharacterNode, isSingleCharacter, listNodes, type RegexNode, type Sequence } from './regexNode'
 
 /** Admits `a[a-z]{10}/`. Each further class doubles the state count and more than triples the compile time. */
 const MAX_EXTRA_STATES = 2500
@@ -26,16 +26,13 @@ export function assertCompileCost(filters: readonly Filter[], pattern: Sequence)
 /** Counts the DFA states beyond one per node by subset construction, and stops once the count exceeds `limit`. */
 function countExtraStates({ hasStartAnchor, body }: Filter, limit: number): number {
   const nodes = listNodes(body)
-  // Only a class or a quantifier can double the state count.
-  const doublingCount = nodes.filter(node => node.type !== 'character' || node.characters.length > 1).length
-  if (nodes.length * 2 ** doublingCount <= MAX_EXTRA_STATES) return 0
+  if (nodes.length * 2 ** nodes.filter(canDoubleStates).length <= MAX_EXTRA_STATES) return 0
 
-  const alphabet = selectDistinctCharacters(nodes)
   const startClosure = computeClosure([buildAutomaton(hasStartAnchor ? body : [ANY_PREFIX, ...body])])
   const closuresByKey = new Map([[getClosureKey(startClosure), startClosure]])
   for (const closure of closuresByKey.values()) {
     if (closuresByKey.size > nodes.length + limit) break
-    for (const character of alphabet) {
+    for (const character of selectDistinctCharacters(closure.characterStates.map(state => state.characters))) {
       const nextClosure = consumeCharacter(closure, character)
       closuresByKey.set(getClosureKey(nextClosure), nextClosure)
     }
@@ -43,16 +40,15 @@ function countExtraStates({ hasStartAnchor, body }: Filter, limit: number): numb
   return Math.max(closuresByKey.size - nodes.length, 0)
 }
 
+/** True for a class and for a quantifier, except that a quantified class counts once. */
+function canDoubleStates(node: RegexNode): boolean {
+  if (node.type !== 'group') return node.type === 'character' && node.characters.length > 1
+  return !node.alternatives.every(body => isSingleCharacter(body) && body.every(canDoubleStates))
+}
+
 function getClosureKey({ characterStates, isAccepting }: Closure): string {
   const ids = characterStates.map(state => state.id).sort((first, second) => first - second)
   return String.fromCharCode(Number(isAccepting), ...ids)
-}
-
-/** Returns one representative of each set of characters that `nodes` do not distinguish. */
-function selectDistinctCharacters(nodes: readonly RegexNode[]): string[] {
-  const characterSets = [...new Set(nodes.map(node => (node.type === 'character' ? node.characters : '')))]
-  const getSignature = (character: string): string => characterSets.filter(set => set.includes(character)).join(' ')
-  return [...new Map([...URL_CHARACTERS].map(character => [getSignature(character), character])).values()]
 }
 
 function findLongestRepetition(pattern: Sequence): string | undefined {

@@ -1,10 +1,12 @@
 import { ENGINE_MESSAGES, RegexError } from './regexError'
 import {
   countCopies,
+  findAnchor,
   formatSequence,
   getCharacterNode,
   type GroupNode,
   isOptional,
+  isSingleCharacter,
   type RegexNode,
   type Sequence,
 } from './regexNode'
@@ -71,7 +73,7 @@ function expandGroup(group: GroupNode): Sequence[] {
   const min = expandedAlternatives.some(body => body.length === 0) ? 0 : group.min
   if (min === 1 && group.max === 1) return bodies
 
-  const anchor = bodies.flat().find(node => node.type === 'anchor')
+  const anchor = bodies.map(findAnchor).find(Boolean)
   if (anchor && group.max > 1) throw new RegexError(ENGINE_MESSAGES.misplacedAnchor[anchor.source], group.source)
   if (anchor || bodies.length === 0) return min === 0 ? [...bodies, []] : bodies
 
@@ -93,7 +95,9 @@ function unrollRepetition(bodies: Sequence[], min: number, max: number): Sequenc
 
 function appendVariants(prefixes: Sequence[], suffixes: Sequence[], group: GroupNode): RegexNode[][] {
   assertFilterCount(prefixes.length * suffixes.length, group.source)
-  return prefixes.flatMap(prefix => suffixes.map(suffix => prefix.concat(suffix)))
+  const variants: RegexNode[][] = []
+  for (const prefix of prefixes) for (const suffix of suffixes) variants.push([...prefix, ...suffix])
+  return variants
 }
 
 /** Turns `a|b|cd` into `[ab]|cd`, which needs fewer filters. */
@@ -102,8 +106,4 @@ function mergeSingleCharacters(bodies: Sequence[]): Sequence[] {
   if (singleCharacters.length < 2) return bodies
   const mergedNode = getCharacterNode(singleCharacters.map(formatSequence).join('|'))
   return [[mergedNode], ...bodies.filter(body => !isSingleCharacter(body))]
-}
-
-function isSingleCharacter(sequence: Sequence): boolean {
-  return sequence.length === 1 && sequence[0]?.type === 'character'
 }

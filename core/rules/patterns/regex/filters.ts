@@ -1,7 +1,7 @@
 import { buildAutomaton, computeClosure, consumeCharacter } from './automaton'
 import { quantifySequence } from './expandSequence'
 import { ENGINE_MESSAGES, RegexError } from './regexError'
-import { formatSequence, getCharacterNode, isOptional, type Sequence } from './regexNode'
+import { findAnchor, formatSequence, getCharacterNode, isOptional, type Sequence } from './regexNode'
 
 /** A regex in the engine's syntax. */
 export interface Filter {
@@ -20,7 +20,7 @@ export function convertToFilters(sequence: Sequence): Filter[] {
   const hasStartAnchor = sequence[0]?.source === '^'
   const hasEndAnchor = sequence[sequence.length - 1]?.source === '$'
   const body = sequence.slice(Number(hasStartAnchor), sequence.length - Number(hasEndAnchor))
-  const anchor = body.find(node => node.type === 'anchor')
+  const anchor = findAnchor(body)
   if (anchor) throw new RegexError(ENGINE_MESSAGES.misplacedAnchor[anchor.source], anchor.source)
 
   // The engine applies a filter that can match the empty string to every URL, even between both anchors.

@@ -38,7 +38,15 @@ export function getCharacterNode(atomSource: string): CharacterNode {
 }
 
 export function formatSequence(sequence: Sequence): string {
-  return sequence.map(node => node.source).join('')
+  return sequence.reduce((source, node) => source + node.source, '')
+}
+
+export function findAnchor(sequence: Sequence): AnchorNode | undefined {
+  return sequence.find(node => node.type === 'anchor')
+}
+
+export function isSingleCharacter(sequence: Sequence): boolean {
+  return sequence.length === 1 && sequence[0]?.type === 'character'
 }
 
 export function isOptional(node: RegexNode): node is GroupNode {
