@@ -12,6 +12,11 @@ export function toTimestamp(epochMs: number): string {
   return new Date(epochMs).toISOString()
 }
 
+/** Returns `nowMs` as a timestamp, or the first one after `previous` when the clock is behind it. */
+export function getTimestampAfter(previous: string | null, nowMs: number): string {
+  return toTimestamp(previous === null ? nowMs : Math.max(nowMs, Date.parse(previous) + 1))
+}
+
 /** Applies a user's edit. The result supersedes `record` even when `nowMs` comes from a slow clock. */
 export function applyUserEdit<Item extends { updatedAt: string }>(
   record: Item,

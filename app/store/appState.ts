@@ -1,4 +1,5 @@
 import type { IdentityDraft, RuleDraft } from '../../core/edits/drafts'
+import type { ResetScope } from '../../core/edits/resetData'
 import type { Identity } from '../../core/identities/identity'
 import type { Result, ValidationError } from '../../core/result'
 import type { Rule } from '../../core/rules/rule'
@@ -6,6 +7,7 @@ import type { ExtensionSummary } from '../../core/storage/extensionSummary'
 import type { Settings } from '../../core/storage/settings'
 import type { StorageProblem } from '../../core/storage/storageProblem'
 import type { SyncStatus } from '../../core/sync/syncStatus'
+import type { ImportSummary } from '../../core/transfer/planImport'
 import type { PickedFile } from '../services/appServices'
 
 /** Each field keeps its object identity until its content changes, and so does each unchanged record. */
@@ -22,7 +24,7 @@ export interface AppData {
   extension: ExtensionSummary
   syncStatus: SyncStatus
   /** What `resetAllData` would delete now. */
-  resetScope: 'allDevices' | 'thisDevice'
+  resetScope: ResetScope
   /** From 0 to 1 during an import, otherwise null. */
   importProgress: number | null
 }
@@ -34,16 +36,8 @@ export type EditOutcome =
   /** Nothing changed. */
   | { status: 'invalid'; error: ValidationError }
 
-export interface ImportSummary {
-  importedRuleCount: number
-  importedIdentityCount: number
-  skippedCount: number
-  /** Each distinct cause, as text for the user, with the number of entries that it applies to. */
-  skipReasons: readonly { message: string; count: number }[]
-}
-
-/** An edit changes the state synchronously; its promise resolves after the write. Only `exportRules` rejects. */
-export interface AppActions {
+/** An edit changes the state synchronously; its promise resolves after the write. */
+export interface EditActions {
   /** Normalizes and validates the pattern, and refuses a duplicate with "Rule already exists". */
   saveRule(draft: RuleDraft): Promise<EditOutcome>
   setRuleEnabled(ruleId: string, enabled: boolean): Promise<EditOutcome>
@@ -60,12 +54,18 @@ export interface AppActions {
   setDefaultIdentity(identityId: string | null): Promise<EditOutcome>
   finishOnboarding(): Promise<EditOutcome>
   setSyncEnabled(syncEnabled: boolean): Promise<EditOutcome>
+}
+
+export interface TransferActions {
   /** `file` comes from `FileService.pickFile`. On failure the data is unchanged and `error.message` has the cause. */
   importRules(file: PickedFile): Promise<Result<ImportSummary>>
   /** Passes the export to `FileService.exportFile`, and rejects when that does. */
   exportRules(): Promise<void>
+}
+
+export interface AppActions extends EditActions, TransferActions {
   /** `scope` is the `resetScope` that the user confirmed. Resolves to false, with the data unchanged, on failure. */
-  resetAllData(scope: AppData['resetScope']): Promise<boolean>
+  resetAllData(scope: ResetScope): Promise<boolean>
   /** Reads the extension's changes and status, and starts a sync. The store also does this on its own triggers. */
   refresh(): Promise<void>
   /** Repeats the load or write behind `loadFailed`, `saveFailed` or `containerFailed`. */

@@ -6,3 +6,8 @@ export type RuleDraft = Pick<Rule, 'pattern' | 'matchType' | 'identityId' | 'ena
 
 /** The identity editor's fields as typed. Without `id`, an identity is created. */
 export type IdentityDraft = Pick<Identity, 'name' | 'uaString'> & { id?: string }
+
+export interface EditContext {
+  nowMs: number
+  createId: () => string
+}

@@ -5,6 +5,7 @@ import { RuleSchema } from '../rules/rule'
 import { TimestampSchema } from '../timestamps'
 
 import type { RecordSet } from './mergeRecords'
+import { type PurgeLog, PurgeLogSchema } from './purgeLog'
 import { type Settings, SettingsSchema } from './settings'
 
 export const FORMAT_VERSION = 1
@@ -15,6 +16,7 @@ export interface Snapshot extends RecordSet {
   /** Time of the last "Reset all data". Changes made up to this time are discarded. */
   resetAt: string | null
   settings: Settings
+  purgeLog?: PurgeLog
 }
 
 /** `changedAt` is this device's clock, whereas `rule.updatedAt` can run ahead of it after a sync. */
@@ -38,10 +40,11 @@ export type FileRead<Value> =
 
 const VersionedJsonSchema = v.pipe(v.string(), v.parseJson(), v.looseObject({ formatVersion: v.number() }))
 
-const SnapshotEnvelopeSchema = v.object({
+export const SnapshotEnvelopeSchema = v.object({
   revision: v.string(),
   resetAt: v.nullable(TimestampSchema),
   settings: SettingsSchema,
+  purgeLog: v.optional(PurgeLogSchema),
   rules: v.array(v.unknown()),
   identities: v.array(v.unknown()),
 })
@@ -62,23 +65,28 @@ export function parseFile<Value>(content: string | null, schema: v.GenericSchema
 }
 
 /** Omits the `entries` that fail `schema`, so that one corrupt record does not invalidate the others. */
-export function parseValidEntries<Value>(
-  entries: readonly unknown[],
-  schema: v.GenericSchema<unknown, Value>,
-): Value[] {
+function parseValidEntries<Value>(entries: readonly unknown[], schema: v.GenericSchema<unknown, Value>): Value[] {
   return entries.flatMap(entry => {
     const parsed = v.safeParse(schema, entry)
     return parsed.success ? [parsed.output] : []
   })
 }
 
-export function parseSnapshot(content: string | null): FileRead<Snapshot> {
-  const file = parseFile(content, SnapshotEnvelopeSchema)
+/** Parses a file with `rules` and `identities` arrays, and counts the records in them that are invalid. */
+export function parseRecordFile<Envelope extends Record<keyof RecordSet, unknown[]>>(
+  content: string | null,
+  envelopeSchema: v.GenericSchema<unknown, Envelope>,
+): FileRead<Omit<Envelope, keyof RecordSet> & RecordSet> {
+  const file = parseFile(content, envelopeSchema)
   if (file.status !== 'ok') return file
   const rules = parseValidEntries(file.value.rules, RuleSchema)
   const identities = parseValidEntries(file.value.identities, IdentitySchema)
   const skippedRecordCount = file.value.rules.length - rules.length + file.value.identities.length - identities.length
   return { status: 'ok', value: { ...file.value, rules, identities }, skippedRecordCount }
+}
+
+export function parseSnapshot(content: string | null): FileRead<Snapshot> {
+  return parseRecordFile(content, SnapshotEnvelopeSchema)
 }
 
 export function parseChangeBatch(content: string | null): FileRead<RuleChange[]> {

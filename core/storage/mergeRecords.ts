@@ -4,23 +4,24 @@ import { getPatternKey, type Rule } from '../rules/rule'
 import { compareRules } from '../rules/ruleOrder'
 import { applyAutomaticEdit } from '../timestamps'
 
+import { hasEqualFields, reuseEqualArray } from './shallowEquality'
+
 /** Rules and custom identities, tombstones included. */
 export interface RecordSet {
   rules: readonly Rule[]
   identities: readonly Identity[]
 }
 
-type StoredRecord = Rule | Identity
+export type StoredRecord = Rule | Identity
 
 /**
  * Merges two record sets by last writer wins, then resolves duplicate patterns and names. The result is sorted and
- * does not depend on argument order. A record of `current` that did not change keeps its object identity.
+ * does not depend on argument order. A record or array of `current` that did not change keeps its object identity.
  */
 export function mergeRecords(current: RecordSet, incoming: RecordSet): RecordSet {
-  return {
-    rules: deleteDuplicateRules(mergeById(current.rules, incoming.rules)).sort(compareRules),
-    identities: renameDuplicateIdentities(mergeById(current.identities, incoming.identities).sort(compareCreation)),
-  }
+  const rules = deleteDuplicateRules(mergeById(current.rules, incoming.rules)).sort(compareRules)
+  const identities = renameDuplicateIdentities(mergeById(current.identities, incoming.identities).sort(compareCreation))
+  return { rules: reuseEqualArray(current.rules, rules), identities: reuseEqualArray(current.identities, identities) }
 }
 
 /** A key whose string order is the last-writer-wins order. A timestamp tie goes to a tombstone, then by content. */
@@ -30,7 +31,7 @@ export function getVersionKey(record: StoredRecord): string {
 
 export function isNewerRecord(candidate: StoredRecord, other: StoredRecord): boolean {
   if (candidate.updatedAt !== other.updatedAt) return candidate.updatedAt > other.updatedAt
-  return candidate !== other && getVersionKey(candidate) > getVersionKey(other)
+  return !hasEqualFields(candidate, other) && getVersionKey(candidate) > getVersionKey(other)
 }
 
 function mergeById<Item extends StoredRecord>(current: readonly Item[], incoming: readonly Item[]): Item[] {

@@ -27,6 +27,11 @@ export interface RuleStore {
   readStatus(instanceId: string): Promise<FileRead<ExtensionStatus>>
   writeStatus(instanceId: string, status: ExtensionStatus): Promise<void>
   deleteStatus(instanceId: string): Promise<void>
+  /** Keeps corrupt `content` for manual recovery. */
+  writeBackup(backupId: string, content: string): Promise<void>
+  backUpSnapshot(backupId: string): Promise<void>
+  backUpChangeBatch(batchId: string): Promise<void>
+  deleteBackups(): Promise<void>
 }
 
 const FILE_EXTENSION = '.json'
@@ -36,11 +41,17 @@ const RevisionSchema = v.object({ revision: v.string() })
 
 const getBatchPath = (batchId: string): string => `changes/${batchId}${FILE_EXTENSION}`
 const getStatusPath = (instanceId: string): string => `status/${instanceId}${FILE_EXTENSION}`
+const getBackupPath = (backupId: string): string => `backups/${backupId}${FILE_EXTENSION}`
 
 export function createRuleStore(container: SharedContainer): RuleStore {
   async function listIds(directory: string): Promise<string[]> {
     const fileNames = await container.listFiles(directory)
     return fileNames.filter(name => name.endsWith(FILE_EXTENSION)).map(name => name.slice(0, -FILE_EXTENSION.length))
+  }
+
+  async function backUpFile(path: string, backupId: string): Promise<void> {
+    const content = await container.readFile(path)
+    if (content !== null) await container.writeFile(getBackupPath(backupId), content)
   }
 
   return {
@@ -62,5 +73,11 @@ export function createRuleStore(container: SharedContainer): RuleStore {
     readStatus: async instanceId => parseExtensionStatus(await container.readFile(getStatusPath(instanceId))),
     writeStatus: (instanceId, status) => container.writeFile(getStatusPath(instanceId), serializeFile(status)),
     deleteStatus: instanceId => container.deleteFile(getStatusPath(instanceId)),
+    writeBackup: (backupId, content) => container.writeFile(getBackupPath(backupId), content),
+    backUpSnapshot: backupId => backUpFile(SNAPSHOT_PATH, backupId),
+    backUpChangeBatch: batchId => backUpFile(getBatchPath(batchId), batchId),
+    async deleteBackups() {
+      for (const backupId of await listIds('backups')) await container.deleteFile(getBackupPath(backupId))
+    },
   }
 }

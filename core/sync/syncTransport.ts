@@ -1,4 +1,5 @@
-import type { RecordSet } from '../storage/mergeRecords'
+import type { StoredRecord } from '../storage/mergeRecords'
+import type { PurgeLog } from '../storage/purgeLog'
 
 export type SyncFailureReason = 'offline' | 'busy' | 'signedOut' | 'quotaExceeded' | 'cloudDataDeleted' | 'unknown'
 
@@ -14,9 +15,8 @@ export class SyncError extends Error {
   }
 }
 
-export interface RecordReference {
-  entity: 'rule' | 'identity'
-  id: string
+export function toSyncError(error: unknown): SyncError {
+  return error instanceof SyncError ? error : new SyncError('unknown', String(error))
 }
 
 export interface TransportStatus {
@@ -25,27 +25,42 @@ export interface TransportStatus {
 }
 
 export interface PullResult {
-  /**
-   * `delta`: the changes after the token. `complete`: every record on the server. `newZone`: the server had no
-   * storage for this account, so no local record has been uploaded.
-   */
-  scope: 'delta' | 'complete' | 'newZone'
-  records: RecordSet
+  records: StoredRecord[]
+  /** Whether `records` and `ignoredKeys` are everything on the server, rather than the changes after a token. */
+  isComplete: boolean
+  /** Keys of the records that are malformed or have a newer format. */
+  ignoredKeys: string[]
+  /** Keys of the records that were removed from the server. */
+  deletedKeys: string[]
+  /** The server's log. It is fetched only when `isComplete` is true or `deletedKeys` has an entry. */
+  purgeLog: PurgeLog
   token: string | null
-}
-
-export interface PushResult {
-  /** Server records that supersede the pushed ones. */
-  newerRecords: RecordSet
-  /** The first failure, if some changes were not saved. */
+  /** Set when some records could not be fetched. `token` is then unchanged. */
   error: SyncError | null
 }
 
-/** Every method rejects with a `SyncError`. */
+export interface OutgoingChanges {
+  records: readonly StoredRecord[]
+  /** Keys of the records to remove, provided that the server's version is a tombstone that has expired at `nowMs`. */
+  purgeKeys: readonly string[]
+  nowMs: number
+}
+
+export interface PushResult {
+  /** For each record that the server accepted or superseded, the version that it now holds. */
+  serverRecords: StoredRecord[]
+  /** The `purgeKeys` that need no further attempt. */
+  purgedKeys: string[]
+  /** Set when some changes failed and should be sent again. */
+  error: SyncError | null
+}
+
+/** A method that fails as a whole rejects with a `SyncError`. */
 export interface SyncTransport {
+  /** Later pulls and pushes fail if the account is no longer the one that this call returned. */
   getStatus(): Promise<TransportStatus>
   pullChanges(sinceToken: string | null): Promise<PullResult>
-  pushChanges(changes: RecordSet): Promise<PushResult>
+  pushChanges(changes: OutgoingChanges): Promise<PushResult>
   /** Calls `listener` when the server's records or the account may have changed. Returns the unsubscribe function. */
   addRemoteChangeListener(listener: () => void): () => void
 }
