@@ -15,6 +15,7 @@ import {
 
 const APP_ICON_DIRECTORY = path.resolve(__dirname, '../app/assets/icons')
 const EXTENSION_ICON_DIRECTORY = path.resolve(__dirname, '../extension/icons')
+const LOGO_SIZE = 192
 const EXTENSION_ICON_SIZES = [48, 96, 128, 256, 512]
 const TOOLBAR_ICON_SIZES = [16, 19, 32, 38, 48, 72]
 
@@ -26,6 +27,7 @@ function writePng(outputDirectory: string, name: string, svg: string, size = CAN
 const logo = drawIcon(LIGHT_ICON, TILE_CORNER_RADIUS)
 
 writeFileSync(path.join(APP_ICON_DIRECTORY, 'logo.svg'), logo)
+writePng(APP_ICON_DIRECTORY, 'logo', logo, LOGO_SIZE)
 writePng(APP_ICON_DIRECTORY, 'app-light', drawIcon(LIGHT_ICON))
 writePng(APP_ICON_DIRECTORY, 'app-dark', drawIcon(DARK_ICON))
 writePng(APP_ICON_DIRECTORY, 'app-tinted', drawIcon(TINTED_ICON))
