@@ -4,6 +4,7 @@ import { type Colors, PALETTE } from '../core/palette'
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 32 } as const
 
+export const SECTION_GAP = 10
 export const BORDER_RADIUS = 4
 export const SHEET_RADIUS = 16
 export const BORDER_WIDTH = 2
@@ -38,18 +39,27 @@ const SCHEME_INDEPENDENT_COLORS = {
   backdrop: 'rgba(0, 0, 0, 0.55)',
   shadow: 'rgba(0, 0, 0, 0.18)',
   switchThumb: '#FFFFFF',
+  systemSwitch: '#34C759',
 }
 
 export interface Theme {
   isDark: boolean
-  colors: Colors & typeof SCHEME_INDEPENDENT_COLORS
+  colors: Colors & typeof SCHEME_INDEPENDENT_COLORS & { deviceBezel: string }
 }
 
 export type ColorName = keyof Theme['colors']
 
+export interface ColorPair {
+  color: ColorName
+  fill: ColorName
+}
+
 export const THEMES: Record<'light' | 'dark', Theme> = {
-  light: { isDark: false, colors: { ...PALETTE.light, ...SCHEME_INDEPENDENT_COLORS } },
-  dark: { isDark: true, colors: { ...PALETTE.dark, ...SCHEME_INDEPENDENT_COLORS } },
+  light: {
+    isDark: false,
+    colors: { ...PALETTE.light, ...SCHEME_INDEPENDENT_COLORS, deviceBezel: PALETTE.dark.header },
+  },
+  dark: { isDark: true, colors: { ...PALETTE.dark, ...SCHEME_INDEPENDENT_COLORS, deviceBezel: PALETTE.light.header } },
 }
 
 /** The foreground and fill of notices, toasts, badges and icon circles. */
@@ -58,6 +68,6 @@ export const TONES = {
   success: { color: 'success', fill: 'successTint' },
   warning: { color: 'warning', fill: 'warningTint' },
   error: { color: 'error', fill: 'errorTint' },
-} as const satisfies Record<string, { color: ColorName; fill: ColorName }>
+} as const satisfies Record<string, ColorPair>
 
 export type Tone = keyof typeof TONES

@@ -1,7 +1,9 @@
 import type { StackScreenProps } from '@react-navigation/stack'
 
+import type { OnboardingStep } from '../components/onboarding/onboardingSteps'
+
 export type RootStackParams = {
-  Onboarding: undefined
+  Onboarding: { initialStep?: OnboardingStep } | undefined
   Home: undefined
   Rules: undefined
   /** Without `ruleId` the editor creates a rule. */

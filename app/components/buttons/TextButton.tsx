@@ -16,6 +16,7 @@ interface TextButtonProps extends LabeledAction {
   icon?: IconName
   color?: ColorName
   variant?: 'label' | 'button'
+  isDisabled?: boolean
 }
 
 export function TextButton({
@@ -24,9 +25,10 @@ export function TextButton({
   icon,
   color = 'primary',
   variant = 'label',
+  isDisabled,
 }: TextButtonProps): ReactElement {
   return (
-    <PressableOpacity aria-label={label} onPress={() => onPress()} style={styles.button}>
+    <PressableOpacity aria-label={label} disabled={isDisabled} onPress={() => onPress()} style={styles.button}>
       {icon && <Icon name={icon} color={color} size={18} />}
       <Text variant={variant} color={color} style={styles.label}>
         {label}

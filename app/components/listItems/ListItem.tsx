@@ -2,9 +2,10 @@ import type { ReactElement, ReactNode } from 'react'
 import { type AccessibilityProps, Pressable, View } from 'react-native'
 
 import { createThemedStyles } from '../../hooks/useTheme'
-import { DISABLED_OPACITY, SPACING, type Tone } from '../../theme'
+import { DISABLED_OPACITY, SPACING, type Tone, TONES } from '../../theme'
 import { Icon, type IconName } from '../icons/Icon'
 import { IconCircle } from '../icons/IconCircle'
+import { Badge } from '../texts/Badge'
 import { Text } from '../texts/Text'
 
 interface ListItemProps extends Pick<AccessibilityProps, 'role' | 'aria-checked'> {
@@ -12,6 +13,8 @@ interface ListItemProps extends Pick<AccessibilityProps, 'role' | 'aria-checked'
   tone?: Tone
   title: string
   subtitle?: string
+  /** Shown beside the title. */
+  badge?: string
   /** Defaults to a chevron when `onPress` is given. */
   trailing?: ReactNode
   isDisabled?: boolean
@@ -23,6 +26,7 @@ export function ListItem({
   tone,
   title,
   subtitle,
+  badge,
   isDisabled,
   onPress,
   trailing = onPress && <Icon name="chevron-right" color="textMuted" />,
@@ -33,9 +37,12 @@ export function ListItem({
     <>
       <IconCircle name={icon} tone={tone} />
       <View style={styles.texts}>
-        <Text variant="bodyStrong" color={tone === 'error' ? 'error' : 'text'}>
-          {title}
-        </Text>
+        <View style={styles.titleRow}>
+          <Text variant="bodyStrong" color={tone === 'error' ? 'error' : 'text'} style={styles.title}>
+            {title}
+          </Text>
+          {!!badge && <Badge label={badge} {...TONES.info} />}
+        </View>
         {!!subtitle && (
           <Text variant="caption" color="textMuted">
             {subtitle}
@@ -49,7 +56,7 @@ export function ListItem({
   return (
     <Pressable
       role="button"
-      aria-label={subtitle ? `${title}, ${subtitle}` : title}
+      aria-label={[title, subtitle, badge].filter(Boolean).join(', ')}
       {...accessibilityProps}
       disabled={isDisabled}
       onPress={() => onPress()}
@@ -71,4 +78,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   pressed: { backgroundColor: colors.border },
   disabled: { opacity: DISABLED_OPACITY },
   texts: { flex: 1, gap: 1 },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  title: { maxWidth: '100%' },
 }))

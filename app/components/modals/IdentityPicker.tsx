@@ -9,22 +9,19 @@ import { SelectionMark } from '../identities/SelectionMark'
 import { SectionHeading } from '../layout/Section'
 import { ListItem } from '../listItems/ListItem'
 
-import { Sheet } from './Sheet'
+import { Sheet, type SheetProps } from './Sheet'
 
-interface IdentityPickerProps {
-  isVisible: boolean
-  title: string
+interface IdentityPickerProps extends Omit<SheetProps, 'children'> {
   /** An identity's id, `DEFAULT_IDENTITY_ID` or `NO_CHANGE_IDENTITY_ID`. */
   selectedId: string
   /** Offers "Default", which only a rule can follow. */
   hasDefaultOption?: boolean
   /** `onClose` is called afterwards. */
   onSelect(identityId: string): void
-  onClose(): void
 }
 
 export function IdentityPicker(props: IdentityPickerProps): ReactElement {
-  const { isVisible, title, selectedId, hasDefaultOption, onSelect, onClose } = props
+  const { isVisible, title, subtitle, selectedId, hasDefaultOption, onSelect, onClose } = props
   const { t } = useTranslation()
   const { customIdentities, defaultOption, getOption } = useIdentities()
   const checkedId = getOption(selectedId).id
@@ -52,7 +49,7 @@ export function IdentityPicker(props: IdentityPickerProps): ReactElement {
   }
 
   return (
-    <Sheet isVisible={isVisible} title={title} onClose={onClose}>
+    <Sheet isVisible={isVisible} title={title} subtitle={subtitle} onClose={onClose}>
       <View role="radiogroup" aria-label={title}>
         {hasDefaultOption &&
           renderOption(DEFAULT_IDENTITY_ID, t('common.identityPicker.defaultDetail', { name: defaultOption.name }))}

@@ -8,11 +8,16 @@ import { createThemedStyles } from '../../hooks/useTheme'
 import { MAX_COLUMN_WIDTH, SHEET_RADIUS, SPACING } from '../../theme'
 import { IconButton } from '../buttons/IconButton'
 import { Heading } from '../texts/Heading'
+import { Text } from '../texts/Text'
 
 import { ModalOverlay, type ModalOverlayProps } from './ModalOverlay'
 
+export interface SheetProps extends ModalOverlayProps {
+  subtitle?: string
+}
+
 /** A draggable bottom sheet that is as tall as its content, and scrolls when that exceeds the window. */
-export function Sheet({ isVisible, title, onClose, children }: ModalOverlayProps): ReactElement {
+export function Sheet({ isVisible, title, subtitle, onClose, children }: SheetProps): ReactElement {
   const { t } = useTranslation()
   const styles = useStyles()
   const insets = useSafeAreaInsets()
@@ -33,7 +38,14 @@ export function Sheet({ isVisible, title, onClose, children }: ModalOverlayProps
         containerStyle={{ marginHorizontal: Math.max(0, (width - MAX_COLUMN_WIDTH) / 2) }}>
         <BottomSheetScrollView contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.gutter }}>
           <View style={styles.header}>
-            <Heading style={styles.title}>{title}</Heading>
+            <View style={styles.titles}>
+              <Heading>{title}</Heading>
+              {!!subtitle && (
+                <Text variant="caption" color="textMuted">
+                  {subtitle}
+                </Text>
+              )}
+            </View>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </View>
           {children}
@@ -57,5 +69,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   handle: { alignItems: 'center', padding: SPACING.sm },
   handleIndicator: { width: 36, height: 5, borderRadius: 3, backgroundColor: colors.border },
   header: { flexDirection: 'row', alignItems: 'flex-start', paddingLeft: SPACING.gutter, paddingRight: 10 },
-  title: { flex: 1, paddingVertical: 10 },
+  titles: { flex: 1, gap: 2, paddingVertical: 10 },
 }))

@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
 
 import type { MatchType } from '../../../core/rules/rule'
-import { useTheme } from '../../hooks/useTheme'
-import { BORDER_RADIUS, type ColorName, TONES } from '../../theme'
+import { type ColorPair, TONES } from '../../theme'
 
-import { Text } from './Text'
+import { Badge } from './Badge'
 
-const BADGE_COLORS: Record<MatchType, { color: ColorName; fill: ColorName }> = {
+const BADGE_COLORS: Record<MatchType, ColorPair> = {
   domain: TONES.info,
   prefix: TONES.success,
   regex: { color: 'regex', fill: 'regexTint' },
@@ -16,17 +14,5 @@ const BADGE_COLORS: Record<MatchType, { color: ColorName; fill: ColorName }> = {
 
 export function MatchTypeBadge({ matchType }: { matchType: MatchType }): ReactElement {
   const { t } = useTranslation()
-  const { colors } = useTheme()
-  const { color, fill } = BADGE_COLORS[matchType]
-  return (
-    <View style={[styles.badge, { backgroundColor: colors[fill] }]}>
-      <Text variant="badge" color={color}>
-        {t(`common.matchTypes.${matchType}`)}
-      </Text>
-    </View>
-  )
+  return <Badge label={t(`common.matchTypes.${matchType}`)} {...BADGE_COLORS[matchType]} />
 }
-
-const styles = StyleSheet.create({
-  badge: { borderRadius: BORDER_RADIUS, paddingHorizontal: 6, paddingVertical: 2 },
-})

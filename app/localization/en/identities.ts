@@ -1,0 +1,15 @@
+export const identities = {
+  title: 'Identities',
+  addIdentity: 'Add custom identity',
+  emptyCustom: 'Paste a User Agent string to add one',
+  unrecognized: 'Unrecognized browser',
+  deviceClasses: { desktop: 'Desktop', tablet: 'Tablet', phone: 'Phone' },
+  usage_zero: 'Not used by any rule',
+  usage_one: 'Used by 1 rule',
+  usage_other: 'Used by {{count, number}} rules',
+  copy: 'Copy',
+  copied: 'Copied',
+  copyFailed: 'The string could not be copied. Select it and copy it instead.',
+  edit: 'Edit',
+  customize: 'Make a custom version',
+} as const

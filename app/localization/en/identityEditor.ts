@@ -1,0 +1,22 @@
+export const identityEditor = {
+  addTitle: 'New identity',
+  editTitle: 'Edit identity',
+  name: 'Name',
+  namePlaceholder: 'Old Android',
+  userAgent: 'User Agent string',
+  userAgentPlaceholder: 'Mozilla/5.0 (…)',
+  userAgentHint: 'Websites receive exactly this text.',
+  paste: 'Paste',
+  pasteFailed: 'Nothing was pasted. Copy a User Agent string, and allow pasting if you are asked.',
+  parsedHint: 'Looks like {{hint}}',
+  deleted: 'Deleted {{name}}',
+  deleteIdentity: 'Delete identity',
+  confirmDelete: {
+    title: 'Delete “{{name}}”?',
+    message_zero: 'No rule uses this identity. This cannot be undone.',
+    message_one: '1 rule uses this identity. Switch it to the default identity?',
+    message_other: '{{count, number}} rules use this identity. Switch them to the default identity?',
+    defaultWarning: 'This is your default identity, so the default becomes {{name}}.',
+    switchToDefault: 'Delete and switch to default',
+  },
+} as const
