@@ -1,43 +1,35 @@
-import AsyncStorage from '@react-native-async-storage/async-storage'
+import { createStore, del, get, set } from 'idb-keyval'
 
-import type { AppServices, SafariService } from '../../app/services/appServices'
+import type { AppServices } from '../../app/services/appServices'
 import type { KeyValueStorage } from '../../core/storage/keyValueStorage'
-import { createMessageContainer, type SharedContainer } from '../../core/storage/sharedContainer'
 import { version } from '../../package.json'
 import { createRemoteSyncTransport } from '../cloud/remoteSyncTransport'
+import { createHttpContainer } from '../httpContainer'
 
 import { browserFileService } from './browserFileService'
 import type { DevOptions } from './devOptions'
 
-const UNAVAILABLE_SAFARI_SERVICE: SafariService = {
-  canOpenSettings: false,
-  openSettings: () => Promise.reject(new Error('openSettings is unavailable while canOpenSettings is false')),
-  isExtensionEnabled: async () => null,
-}
-
-function createRemoteContainer(serverOrigin: string, deviceId: string): SharedContainer {
-  return createMessageContainer(async body => {
-    const response = await fetch(`${serverOrigin}/devices/${deviceId}/container`, { method: 'POST', body })
-    return response.text()
-  })
-}
-
+/** In a browser AsyncStorage uses `localStorage`, whose 5 MB quota would limit the number of rules. */
 function createDeviceStorage(deviceId: string): KeyValueStorage {
-  const getDeviceKey = (key: string): string => `${deviceId}/${key}`
+  const store = createStore(`device-${deviceId}`, 'entries')
   return {
-    getItem: key => AsyncStorage.getItem(getDeviceKey(key)),
-    setItem: (key, value) => AsyncStorage.setItem(getDeviceKey(key), value),
-    removeItem: key => AsyncStorage.removeItem(getDeviceKey(key)),
+    getItem: async key => (await get<string>(key, store)) ?? null,
+    setItem: (key, value) => set(key, value, store),
+    removeItem: key => del(key, store),
   }
 }
 
 export function createDevServices({ server, device, kind }: DevOptions): AppServices {
   return {
-    container: createRemoteContainer(server, device),
+    container: createHttpContainer(server, device),
     localStorage: createDeviceStorage(device),
     syncTransport: createRemoteSyncTransport(server, device),
     files: browserFileService,
-    safari: UNAVAILABLE_SAFARI_SERVICE,
+    safari: {
+      canOpenSettings: kind !== 'mac',
+      openSettings: async () => void window.open(server),
+      isExtensionEnabled: async () => null,
+    },
     deviceKind: kind,
     appVersion: version,
   }

@@ -1,5 +1,7 @@
 import * as v from 'valibot'
 
+import { PRIMARY_DEVICE_ID, SERVER_ORIGIN } from '../addresses'
+
 const STORAGE_KEY = 'siteguise-dev-options'
 
 const DevOptionsSchema = v.object({
@@ -8,11 +10,11 @@ const DevOptionsSchema = v.object({
       v.string(),
       v.regex(/^http:\/\/(?:localhost|127\.0\.0\.1):\d+$/, 'Query parameter "server" must be a loopback http origin'),
     ),
-    'http://localhost:8082',
+    SERVER_ORIGIN,
   ),
   device: v.optional(
     v.pipe(v.string(), v.regex(/^[\w-]+$/, 'Query parameter "device" must contain only letters, digits, "_" and "-"')),
-    'a',
+    PRIMARY_DEVICE_ID,
   ),
   kind: v.optional(
     v.picklist(['iphone', 'ipad', 'mac'], 'Query parameter "kind" must be iphone, ipad or mac'),

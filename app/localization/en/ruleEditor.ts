@@ -1,4 +1,45 @@
 export const ruleEditor = {
   addTitle: 'New rule',
   editTitle: 'Edit rule',
+  matchType: 'Match by',
+  pattern: 'Pattern',
+  identity: 'Identity',
+  enabled: 'Enabled',
+  placeholders: {
+    domain: 'example.com',
+    prefix: 'https://example.com/app',
+    regex: '^https://qa\\d+\\.example\\.com/',
+  },
+  instructions: {
+    domain: 'Enter a website, or paste its address.',
+    prefix: 'Enter how the address starts, with http:// or https://.',
+    regex: 'Enter a regular expression for the full address.',
+  },
+  coverage: {
+    domain: 'Covers {{pattern}} and all its subdomains.',
+    ipAddress: 'Covers {{pattern}} on every port.',
+    prefix: 'Covers every address that starts with {{pattern}}',
+    regex: 'Covers every address that matches {{pattern}} (case-sensitive)',
+  },
+  prefixOffer: {
+    title: 'A domain rule ignores the port and path',
+    message: 'A prefix rule can cover only {{prefix}}',
+    accept: 'Use a PREFIX rule',
+  },
+  test: {
+    label: 'Test a URL',
+    placeholder: 'www.example.com/page',
+    needsPattern: 'Enter a valid pattern to test it.',
+    testedAs: 'Tested as {{url}}',
+    matches: 'Matches',
+    noMatch: 'No match',
+    disabled: 'The rule has no effect until you turn it on.',
+    earlierRuleTitle: 'An earlier rule wins this URL',
+    earlierRule: '{{matchType}} {{pattern}} → {{identityName}}',
+    earlierRuleAdvice: 'To use this rule instead, move it above that one in the list.',
+  },
+  deletion: {
+    title: 'Delete this rule?',
+    message: 'The rule for {{pattern}} will no longer apply.',
+  },
 } as const

@@ -1,0 +1,56 @@
+import type { ReactElement, Ref } from 'react'
+import { useTranslation } from 'react-i18next'
+import type { TextInput } from 'react-native'
+
+import type { Result, ValidationError } from '../../../../core/result'
+import type { NormalizedPattern } from '../../../../core/rules/patterns/normalizePattern'
+import { isIpAddress } from '../../../../core/rules/patterns/validateHost'
+import type { TypedPattern } from '../../../../core/rules/rule'
+import { TextField } from '../../inputs/TextField'
+import { Notice } from '../../notices/Notice'
+
+interface PatternFieldProps {
+  /** As typed. */
+  value: TypedPattern
+  normalized: Result<NormalizedPattern>
+  error: ValidationError | null
+  autoFocus: boolean
+  onChange(fields: Partial<TypedPattern>): void
+  ref: Ref<TextInput>
+}
+
+/** The pattern's input. Its hint shows the form that will be stored. */
+export function PatternField({ value, normalized, onChange, ...inputProps }: PatternFieldProps): ReactElement {
+  const { t } = useTranslation()
+  const { matchType } = value
+  const { pattern, suggestedPrefix }: Partial<NormalizedPattern> = normalized.ok ? normalized.value : {}
+  const hint = pattern
+    ? t(`ruleEditor.coverage.${matchType === 'domain' && isIpAddress(pattern) ? 'ipAddress' : matchType}`, { pattern })
+    : t(`ruleEditor.instructions.${matchType}`)
+
+  return (
+    <>
+      <TextField
+        {...inputProps}
+        label={t('ruleEditor.pattern')}
+        placeholder={t(`ruleEditor.placeholders.${matchType}`)}
+        hint={hint}
+        content={matchType === 'regex' ? 'code' : 'url'}
+        returnKeyType="done"
+        value={value.pattern}
+        onChangeText={text => onChange({ pattern: text })}
+      />
+      {!!suggestedPrefix && (
+        <Notice
+          tone="info"
+          title={t('ruleEditor.prefixOffer.title')}
+          message={t('ruleEditor.prefixOffer.message', { prefix: suggestedPrefix })}
+          action={{
+            label: t('ruleEditor.prefixOffer.accept'),
+            onPress: () => onChange({ matchType: 'prefix', pattern: suggestedPrefix }),
+          }}
+        />
+      )}
+    </>
+  )
+}
