@@ -8,6 +8,9 @@ export const TimestampSchema = v.pipe(
 
 export const DAY_MS = 24 * 60 * 60 * 1000
 
+/** An automatic edit adds 1 ms, so a user's edit supersedes up to 999 concurrent automatic edits of its record. */
+const MIN_USER_EDIT_STEP_MS = 1000
+
 export function toTimestamp(epochMs: number): string {
   return new Date(epochMs).toISOString()
 }
@@ -23,7 +26,8 @@ export function applyUserEdit<Item extends { updatedAt: string }>(
   fields: NoInfer<Partial<Item>>,
   nowMs: number,
 ): Item {
-  return { ...record, ...fields, updatedAt: toTimestamp(Math.max(nowMs, Date.parse(record.updatedAt) + 1)) }
+  const updatedAt = toTimestamp(Math.max(nowMs, Date.parse(record.updatedAt) + MIN_USER_EDIT_STEP_MS))
+  return { ...record, ...fields, updatedAt }
 }
 
 /** Applies a write that no user requested. It supersedes `record`, but not a later edit from another device. */

@@ -1,10 +1,11 @@
 import pLimit from 'p-limit'
 
 import type { Rule } from '../rules/rule'
-import { toTimestamp } from '../timestamps'
+import { getTimestampAfter } from '../timestamps'
 
 import { type FileProblem, isAfterReset, type RuleChange, type Snapshot } from './containerFiles'
 import { isNewerRecord, mergeRecords, type RecordSet } from './mergeRecords'
+import { getEvictionTime, isPurged, restoreTombstones } from './purgeLog'
 import type { RuleStore } from './ruleStore'
 
 /** The keys that one extension instance keeps in `storage.local`. */
@@ -97,7 +98,7 @@ export async function loadExtensionReplica(dependencies: ExtensionReplicaDepende
     const hasSameBatches =
       batchIds.length === Object.keys(cache.batches).length && batchIds.every(batchId => batchId in cache.batches)
     if (!hasSameBatches) entries.batches = batches
-    if (Object.keys(entries).length > 0) await updateCache(() => entries, true)
+    if (Object.keys(entries).length > 0) await updateCache(() => requeueLostChanges(cache, entries), true)
     fileProblem = problem
   }
 
@@ -125,7 +126,7 @@ export async function loadExtensionReplica(dependencies: ExtensionReplicaDepende
     getFileProblem: () => fileProblem,
     hasUnsavedChanges: () => cache.outbox.length > 0,
     commitRules(rules) {
-      const changedAt = toTimestamp(getTime())
+      const changedAt = getTimestampAfter(cache.snapshot?.resetAt ?? null, getTime())
       const ruleIds = new Set(rules.map(rule => rule.id))
       const changes = rules.map(rule => ({ changedAt, rule }))
       return updateCache(
@@ -151,11 +152,36 @@ function selectCurrentChanges({ snapshot, batches, outbox }: ExtensionCache): Ru
   return [...changesByRuleId.values()]
 }
 
+/**
+ * Extends `entries` with an outbox that has the changes which they would otherwise drop. That happens when the app
+ * discards a corrupt change file, of which `cache` has the only other copy.
+ */
+function requeueLostChanges(cache: ExtensionCache, entries: Partial<ExtensionCache>): Partial<ExtensionCache> {
+  const nextCache = { ...cache, ...entries }
+  const removedChanges = Object.entries(cache.batches).flatMap(([id, changes]) =>
+    id in nextCache.batches ? [] : changes,
+  )
+  if (removedChanges.length === 0) return entries
+
+  const { rules = [], resetAt = null, purgeLog = {} } = nextCache.snapshot ?? {}
+  const evictionTime = getEvictionTime(purgeLog)
+  const indexes = [rules, selectCurrentChanges(nextCache).map(change => change.rule)].map(
+    storedRules => new Map(storedRules.map(rule => [rule.id, rule])),
+  )
+  const lostChanges = removedChanges.filter(change => {
+    const { rule } = change
+    if (!isAfterReset(change, resetAt) || isPurged(rule, purgeLog) || rule.updatedAt <= evictionTime) return false
+    return indexes.map(index => index.get(rule.id)).every(storedRule => !storedRule || isNewerRecord(rule, storedRule))
+  })
+  return lostChanges.length === 0 ? entries : { ...entries, outbox: [...lostChanges, ...cache.outbox] }
+}
+
 function deriveData(cache: ExtensionCache): ExtensionData {
   const { snapshot } = cache
   const changedRules = selectCurrentChanges(cache).map(change => change.rule)
+  const rules = restoreTombstones(changedRules, snapshot?.purgeLog ?? {})
   return {
-    ...mergeRecords(snapshot ?? { rules: [], identities: [] }, { rules: changedRules, identities: [] }),
+    ...mergeRecords(snapshot ?? { rules: [], identities: [] }, { rules, identities: [] }),
     defaultIdentityId: snapshot?.settings.defaultIdentityId ?? null,
     skippedRecordCount: snapshot?.skippedRecordCount ?? 0,
   }

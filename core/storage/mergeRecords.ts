@@ -35,28 +35,37 @@ export function isNewerRecord(candidate: StoredRecord, other: StoredRecord): boo
 }
 
 function mergeById<Item extends StoredRecord>(current: readonly Item[], incoming: readonly Item[]): Item[] {
-  return [...selectNewestByKey([...current, ...incoming], record => record.id).values()]
+  return [...selectNewestByKey([...current, ...incoming], record => record.id, isNewerRecord).values()]
 }
 
 function selectNewestByKey<Item extends StoredRecord>(
   records: readonly Item[],
   getKey: (record: Item) => string,
+  isNewer: (candidate: Item, other: Item) => boolean,
 ): Map<string, Item> {
   const newestByKey = new Map<string, Item>()
   for (const record of records) {
     const key = getKey(record)
     const newest = newestByKey.get(key)
-    if (!newest || isNewerRecord(record, newest)) newestByKey.set(key, record)
+    if (!newest || isNewer(record, newest)) newestByKey.set(key, record)
   }
   return newestByKey
 }
 
+/**
+ * The tombstone keeps the loser's `updatedAt`, and a tie goes by id. So it supersedes only versions that would also have
+ * lost, and two devices that hold different versions can never delete both rules.
+ */
 function deleteDuplicateRules(rules: Rule[]): Rule[] {
   const liveRules = rules.filter(rule => !rule.deleted)
-  const newestByPattern = selectNewestByKey(liveRules, getPatternKey)
+  const newestByPattern = selectNewestByKey(
+    liveRules,
+    getPatternKey,
+    (rule, other) => rule.updatedAt + rule.id > other.updatedAt + other.id,
+  )
   if (newestByPattern.size === liveRules.length) return rules
   const keptRules = new Set(newestByPattern.values())
-  return rules.map(rule => (rule.deleted || keptRules.has(rule) ? rule : applyAutomaticEdit(rule, { deleted: true })))
+  return rules.map(rule => (rule.deleted || keptRules.has(rule) ? rule : { ...rule, deleted: true }))
 }
 
 function compareCreation(first: Identity, second: Identity): number {

@@ -5,6 +5,11 @@ import { SyncError, type SyncFailureReason } from './syncTransport'
 
 export const CALL_TIMEOUT_MS = 60_000
 
+const TIMEOUT_RESULT: CloudKitResult<never> = {
+  ok: false,
+  error: { code: 'networkFailure', message: `CloudKit did not respond within ${CALL_TIMEOUT_MS} ms` },
+}
+
 export interface CloudKitSession {
   cloudKit: CloudKitModule
   /** Rejects when the signed-in account is no longer the one that the sync cycle started with. */
@@ -51,8 +56,7 @@ export function unwrapResult<Value>(result: CloudKitResult<Value> | undefined): 
 }
 
 export async function awaitCall<Value>(call: Promise<CloudKitResult<Value>>): Promise<Value> {
-  const message = new SyncError('offline', `CloudKit did not respond within ${CALL_TIMEOUT_MS} ms`)
-  return unwrapResult(await pTimeout(call, { milliseconds: CALL_TIMEOUT_MS, message }))
+  return unwrapResult(await pTimeout(call, { milliseconds: CALL_TIMEOUT_MS, fallback: () => TIMEOUT_RESULT }))
 }
 
 /** Like `unwrapResult`, but returns null for a record that does not exist. */
