@@ -9,7 +9,8 @@ export type BrowserApi = Pick<
   'action' | 'permissions' | 'runtime' | 'storage' | 'tabs' | 'webNavigation' | 'windows'
 > & {
   declarativeNetRequest: {
-    getDynamicRules(): Promise<HeaderRule[]>
+    getDynamicRules(filter?: { ruleIds: number[] }): Promise<HeaderRule[]>
+    isRegexSupported(options: { regex: string; isCaseSensitive: boolean }): Promise<{ isSupported: boolean }>
     updateDynamicRules(options: { removeRuleIds: number[]; addRules: HeaderRule[] }): Promise<void>
   }
   scripting: Pick<Chrome['scripting'], 'executeScript'> & {

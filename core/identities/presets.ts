@@ -1,5 +1,3 @@
-import { toTimestamp } from '../timestamps'
-
 import type { DeviceClass, Identity } from './identity'
 import { PRESET_USER_AGENTS, type PresetBrowser, type PresetOs } from './userAgentTemplates'
 
@@ -20,6 +18,8 @@ export const PRESET_SYSTEMS: readonly { os: PresetOs; name: string; idSuffix: st
   { os: 'ipados', name: 'iPadOS', idSuffix: 'ipad', deviceClass: 'tablet' },
 ]
 
+const PRESET_TIMESTAMP = '1970-01-01T00:00:00.000Z'
+
 export const PRESETS: readonly Identity[] = PRESET_BROWSERS.flatMap(({ browser, name: browserName }) =>
   PRESET_SYSTEMS.flatMap(({ os, name: osName, idSuffix, deviceClass }) => {
     const uaString = PRESET_USER_AGENTS[browser][os]
@@ -32,8 +32,8 @@ export const PRESETS: readonly Identity[] = PRESET_BROWSERS.flatMap(({ browser, 
       os,
       deviceClass,
       isPreset: true,
-      createdAt: toTimestamp(0),
-      updatedAt: toTimestamp(0),
+      createdAt: PRESET_TIMESTAMP,
+      updatedAt: PRESET_TIMESTAMP,
       deleted: false,
     }
   }),
