@@ -1,0 +1,5 @@
+import type { BrowserApi } from '../browserApi'
+
+declare global {
+  const browser: BrowserApi
+}

@@ -1,0 +1,5 @@
+@import './base.css';
+@import './header.css';
+@import './ruleRow.css';
+@import './grid.css';
+@import './panels.css';
