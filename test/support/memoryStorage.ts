@@ -4,6 +4,5 @@ export function createMemoryStorage(items = new Map<string, string>()): KeyValue
   return {
     getItem: async key => items.get(key) ?? null,
     setItem: async (key, value) => void items.set(key, value),
-    removeItem: async key => void items.delete(key),
   }
 }

@@ -1,0 +1,8 @@
+import type { RuleQuotas } from '../../extension/background/headers/headerRuleLayout'
+
+export interface DevExtensionConfig {
+  serverOrigin: string
+  deviceId: string
+  quotas: RuleQuotas
+  reloadsOnRebuild: boolean
+}
