@@ -62,8 +62,7 @@ export function useRuleForm(ruleId: string | undefined): RuleForm {
       setSubmittedPattern(pattern)
       if (error) return false
       setIsSubmitting(true)
-      // A rule that was deleted elsewhere while the form was open is added again.
-      const isAccepted = (await saveRule({ ...fields, id: storedRule?.id })).status !== 'invalid'
+      const isAccepted = (await saveRule({ ...fields, id: ruleId })).status !== 'invalid'
       setIsSubmitting(isAccepted)
       return isAccepted
     },

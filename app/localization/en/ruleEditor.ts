@@ -23,7 +23,7 @@ export const ruleEditor = {
   },
   prefixOffer: {
     title: 'A domain rule ignores the port and path',
-    message: 'A prefix rule can cover only {{prefix}}',
+    message: 'A prefix rule keeps them: {{prefix}}',
     accept: 'Use a PREFIX rule',
   },
   test: {

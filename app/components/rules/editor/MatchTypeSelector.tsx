@@ -46,6 +46,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.primary,
     backgroundColor: colors.surface,
   },
-  segment: { flexGrow: 1, paddingHorizontal: SPACING.sm },
+  // Segments are equally wide until large text makes them wrap.
+  segment: { flexGrow: 1, minWidth: '33%', paddingHorizontal: SPACING.sm },
   checkedSegment: { backgroundColor: colors.primary },
 }))
