@@ -10,12 +10,21 @@ import { BUNDLE_OPTIONS, PROJECT_DIRECTORY } from './bundleOptions'
 const SOURCE_DIRECTORY = path.join(PROJECT_DIRECTORY, 'extension')
 
 async function bundleEntryPoints(outputDirectory: string): Promise<void> {
-  await build({
+  const { metafile } = await build({
     ...BUNDLE_OPTIONS,
     entryPoints: [RESOLVER_PATH, OVERRIDE_PATH].map(file => path.join(SOURCE_DIRECTORY, file.replace(/js$/, 'ts'))),
     outbase: SOURCE_DIRECTORY,
     outdir: outputDirectory,
+    metafile: true,
   })
+  // Every matched frame parses these bundles before it can render.
+  for (const [outputPath, { inputs }] of Object.entries(metafile.outputs)) {
+    for (const [inputPath, { bytesInOutput }] of Object.entries(inputs)) {
+      if (bytesInOutput > 0 && inputPath.includes('node_modules')) {
+        throw new Error(`Content script ${outputPath} must not bundle the dependency ${inputPath}`)
+      }
+    }
+  }
 }
 
 async function writeRecordFiles(outputDirectory: string): Promise<void> {

@@ -1,8 +1,13 @@
 import { READY_EVENT } from './overrideEvents'
 import { LINE_SEPARATOR } from './records'
 
+function isHtmlDocument(): boolean {
+  return document.contentType === 'text/html'
+}
+
+/** The browser generates the head of a JSON or media document itself, possibly before it injects scripts. */
 export function isAtDocumentStart(): boolean {
-  return document.readyState === 'loading' && !document.head
+  return document.readyState === 'loading' && !(isHtmlDocument() && document.head)
 }
 
 /**
@@ -15,7 +20,6 @@ export function isAtDocumentStart(): boolean {
  */
 export function observeRecords(handleText: (text: string, isFinal: boolean) => void): () => void {
   const chunks = (document.siteguiseText ??= [])
-  const isXml = document.contentType.endsWith('xml')
   let isObserving = true
 
   function stopObserving(): void {
@@ -29,14 +33,14 @@ export function observeRecords(handleText: (text: string, isFinal: boolean) => v
 
   const observer = new MutationObserver(() => {
     // Another extension can modify the document between two registrations.
-    if (!isXml && isAtDocumentStart()) return
+    if (isHtmlDocument() && isAtDocumentStart()) return
     stopObserving()
     handleText(chunks.join(''), true)
   })
   observer.observe(document, { childList: true, subtree: true })
 
   // WebKit's XML parser executes an inline script before it delivers mutation records.
-  if (isXml && window === top) {
+  if (document.contentType.endsWith('xml') && window === top) {
     chunks.push = (chunk: string): number => {
       chunks[chunks.length] = chunk
       if (chunk.endsWith(LINE_SEPARATOR)) reportPartialText()

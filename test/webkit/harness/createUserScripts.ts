@@ -19,7 +19,7 @@ export function createUserScripts(
     js!.map(file => ({
       source: readFileSync(path.join(extensionDirectory, file), 'utf8'),
       world: world === 'MAIN' ? undefined : EXTENSION_WORLD,
-      matches: matches?.map(matchPattern => matchPattern.replace(/^\*/, 'http')),
+      matches,
     })),
   )
   return [{ source: RUNTIME_STUB, world: EXTENSION_WORLD }, ...userScripts]
