@@ -2,7 +2,8 @@ import type { BrowserApi, HeaderRule } from '../../extension/browserApi'
 
 import { checkHeaderRule, checkPriorities, rejectFeature } from './headerRuleRestrictions'
 
-const MAX_PRIORITY = 2 ** 31 - 1
+/** Chromium ignores the higher bits of a priority. */
+const MAX_PRIORITY = 2 ** 24 - 1
 const CLIENT_HINT_SUFFIXES = [
   '',
   '-Arch',

@@ -9,8 +9,9 @@ export interface RuleQuotas {
 export const DOMAIN_RULE_COST = 2
 export const DEFAULT_PRIORITY = 1
 
-/** Two ranges of this size fit in a signed 32-bit priority. */
-const RANGE_SIZE = 1_000_000_000
+/** Two ranges of this size fit in 24 bits, the narrowest priority that a rule engine compares correctly. */
+const RANGE_SIZE = 8_000_000
+const ORDER_VALUES_PER_RANK = 64
 
 export function getSafariQuotas(maxDynamicAndSessionRuleCount: number): RuleQuotas {
   // Safari's quota check counts the installed rules twice.
@@ -23,7 +24,8 @@ export function getSafariQuotas(maxDynamicAndSessionRuleCount: number): RuleQuot
  * `remainingRuleCount` rules. The rank follows `order`, not the list index, so an edit keeps the other priorities.
  */
 export function getRank(order: number, previousRank: number, remainingRuleCount: number): number {
-  return Math.min(Math.max(order + RANGE_SIZE / 2, previousRank + 1), RANGE_SIZE - 1 - remainingRuleCount)
+  const preferredRank = Math.floor(order / ORDER_VALUES_PER_RANK) + RANGE_SIZE / 2
+  return Math.min(Math.max(preferredRank, previousRank + 1), RANGE_SIZE - 1 - remainingRuleCount)
 }
 
 export function getSubresourcePriority(rank: number): number {
