@@ -60,6 +60,7 @@ describe('a tap', () => {
     ['mobile.shop.example.co.uk', 'chrome-win', 'shop.example.co.uk', 'example.co.uk'],
     ['m.example.com', 'chrome-android', 'm.example.com', 'example.com'],
     ['www.example.com', 'chrome-win', 'www.example.com', 'example.com'],
+    ['www.example.com', 'safari-ipad', 'example.com', null],
     ['m.me', 'chrome-win', 'm.me', null],
     ['m.github.io', 'chrome-win', 'm.github.io', null],
     ['192.168.1.10', 'chrome-win', '192.168.1.10', null],

@@ -29,7 +29,7 @@ export function findSiteRule(rules: readonly Rule[], host: string): Rule | undef
 export function selectSiteDomain(rules: readonly Rule[], host: string, deviceClass: DeviceClass | null): string {
   const variant = parseVariantHost(host)
   // The site would redirect to its other variant, which would see the real identity and redirect back.
-  if (variant?.isMobile && deviceClass === 'desktop') return variant.parentHost
+  if (variant && deviceClass && variant.isMobile === (deviceClass === 'desktop')) return variant.parentHost
   return findSiteRule(rules, host)?.pattern ?? host
 }
 
