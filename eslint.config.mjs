@@ -86,5 +86,7 @@ export default defineConfig(
       'no-restricted-imports': ['error', { patterns: ['react*', 'expo', 'expo-*', 'node:*'] }],
     },
   },
+  // Playwright reads a fixture's dependencies from its destructuring pattern, even an empty one.
+  { files: TEST_FILES, rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] } },
   { files: ['dev/start.ts', 'scripts/**', 'test/bench/**'], rules: { 'no-console': 'off' } },
 )

@@ -22,7 +22,6 @@ export function launchChromium(
       `--host-resolver-rules=${HOST_RULES.join(', ')}`,
       '--remote-debugging-port=0',
       '--screen-info={1600x1200}',
-      '--window-size=1280,900',
     ],
   })
 }

@@ -116,15 +116,14 @@ export async function launchDevice(server: TestServer, options: DeviceOptions = 
 
     async stopBackground() {
       const session = await device.context.newCDPSession(device.extensionPage)
-      let runningStatus = ''
+      let hasStopped = false
       session.on('ServiceWorker.workerVersionUpdated', ({ versions }) => {
-        runningStatus =
-          versions.find(version => version.scriptURL.startsWith(extensionOrigin))?.runningStatus ?? runningStatus
+        hasStopped ||= versions.some(({ runningStatus }) => runningStatus === 'stopped')
       })
       await session.send('ServiceWorker.enable')
       await waitUntil('the background stops', async () => {
         await session.send('ServiceWorker.stopAllWorkers')
-        return runningStatus === 'stopped'
+        return hasStopped
       })
       await session.detach()
     },

@@ -32,7 +32,15 @@ export function createMemoryDevice(cloud = createFakeCloud(), deviceId = 'a', cl
   const getTime = () => clock.nowMs
 
   function loadApp() {
-    return loadAppReplica({ localStorage, ruleStore, getTime, createId, deferWrite: async () => {}, onChange() {} })
+    return loadAppReplica({
+      localStorage,
+      ruleStore,
+      getTime,
+      createId,
+      deferWrite: async () => {},
+      onChange() {},
+      onChangesQueued() {},
+    })
   }
 
   async function startApp() {
