@@ -1,7 +1,7 @@
 import { buildAutomaton, type CharacterState, computeClosure, type State } from './automaton'
 import { countSharedCharacters } from './characterSet'
 import { RegexError } from './regexError'
-import { countCopies, listNodes, type Sequence } from './regexNode'
+import { countCopies, type GroupNode, listNodes, type Sequence } from './regexNode'
 
 /**
  * A merge is an NFA state that one input reaches along two paths, so that a failing match tries the rest of the
@@ -16,13 +16,13 @@ const MERGE_COSTS = {
   adjacentLoop: 4,
 }
 const MAX_PATTERN_COST = 10
-/** A pattern with at most this many choices cannot exceed `MAX_PATTERN_COST`. */
-const MAX_UNCHECKED_CHOICES = 3
+/** Admits the common `(\d{1,3}\.?){4}`, which is ambiguous but has few paths. */
+const MAX_UNCHECKED_GROUP_PATHS = 2000
 
 /** Pages test the original pattern with a backtracking engine. Throws if that can take exponential time. */
 export function assertBoundedBacktracking(pattern: Sequence): void {
   for (const node of listNodes(pattern)) {
-    if (node.type !== 'group' || node.max !== Infinity || countChoices([node]) === 1) continue
+    if (node.type !== 'group' || !hasManyPaths(node)) continue
     if (exceedsMergeCost([{ ...node, min: 0 }], 0)) {
       throw new RegexError(
         'This repeated part can match the same text in several ways, which could freeze pages.',
@@ -30,18 +30,25 @@ export function assertBoundedBacktracking(pattern: Sequence): void {
       )
     }
   }
-  if (countChoices(pattern) > MAX_UNCHECKED_CHOICES && exceedsMergeCost(pattern, MAX_PATTERN_COST)) {
+  if (countChoices(pattern) > MAX_PATTERN_COST && exceedsMergeCost(pattern, MAX_PATTERN_COST)) {
     throw new RegexError('Too many parts of this pattern can match the same text, which could freeze pages.')
   }
 }
 
+function hasManyPaths(group: GroupNode): boolean {
+  const bodyChoiceCount = countChoices([{ ...group, min: 1, max: 1 }])
+  return bodyChoiceCount > 0 && (bodyChoiceCount + 1) ** group.max > MAX_UNCHECKED_GROUP_PATHS
+}
+
+/** A loop counts as its highest merge cost, which makes the result an upper bound on the cost of `sequence`. */
 function countChoices(sequence: Sequence): number {
   let choiceCount = 0
   for (const node of sequence) {
     if (node.type !== 'group') continue
     const nestedCount = node.alternatives.reduce((sum, alternative) => sum + countChoices(alternative), 0)
     const bodyCount = nestedCount + Number(node.alternatives.length > 1)
-    choiceCount += bodyCount * countCopies(node) + Number(node.min < node.max)
+    const quantifierCount = node.max === Infinity ? MERGE_COSTS.adjacentLoop : node.max - node.min
+    choiceCount += bodyCount * countCopies(node) + quantifierCount
   }
   return choiceCount
 }

@@ -31,11 +31,22 @@ export function convertToFilters(sequence: Sequence): Filter[] {
 }
 
 function createFilter(hasStartAnchor: boolean, body: Sequence, hasEndAnchor: boolean): Filter {
-  return {
-    hasStartAnchor,
-    body,
-    source: (hasStartAnchor ? '^' : '') + formatSequence(body) + (hasEndAnchor ? '$' : ''),
-  }
+  const source = (hasStartAnchor ? '^' : '') + formatIsolatedBody(body) + (hasEndAnchor ? '$' : '')
+  return { hasStartAnchor, body, source }
+}
+
+/**
+ * The engine builds one DFA for all filters that are equal up to their last quantifier, and classes after it multiply
+ * the state counts: `a.{6}/` compiles in milliseconds, but four such rules take many seconds. An optional space, which
+ * no URL contains, moves the last quantifier behind those classes and so gives the filter a DFA of its own.
+ */
+function formatIsolatedBody(body: Sequence): string {
+  // The engine discards optional nodes at the end.
+  const lastRequiredIndex = body.findLastIndex(node => !isOptional(node))
+  const head = body.slice(0, lastRequiredIndex)
+  const lastNonLiteral = head.findLast(node => node.type !== 'character' || node.characters.length > 1)
+  const separator = lastNonLiteral?.type === 'character' ? ' ?' : ''
+  return formatSequence(head) + separator + formatSequence(body.slice(lastRequiredIndex))
 }
 
 /** Returns sequences that together match the non-empty strings that `sequence` matches. */
