@@ -22,7 +22,7 @@ export function translateHeaderRules(
     .map(rule => ({ trigger: translateCondition(rule.condition), action: createAction(rule) }))
 }
 
-function translateCondition(condition: HeaderRuleDraft['condition']): ContentRule['trigger'] {
+export function translateCondition(condition: HeaderRuleDraft['condition']): ContentRule['trigger'] {
   return {
     'url-filter':
       condition.regexFilter ??
