@@ -51,15 +51,11 @@ export function createAppStore(services: AppServices): AppStore {
   }
 
   async function readContainer(): Promise<void> {
-    if (!dataLayer) return
-    const { replica } = dataLayer
-    const { rules } = replica.getData()
-    await Promise.all([replica.synchronize(), readExtensionStatus(dataLayer)])
-    if (replica.getData().rules !== rules) requestSync()
+    if (dataLayer) await Promise.all([dataLayer.replica.synchronize(), readExtensionStatus(dataLayer)])
   }
 
   async function loadData(): Promise<void> {
-    const result = await loadDataLayer(services, updateState)
+    const result = await loadDataLayer(services, { onChange: updateState, onChangesQueued: requestSync })
     if (typeof result === 'string') return store.setState({ loadStatus: 'failed', storageProblem: result })
     await readExtensionStatus(result)
     dataLayer = result
@@ -81,7 +77,6 @@ export function createAppStore(services: AppServices): AppStore {
       const { replica, ruleStore } = getDataLayer()
       const nowMs = Date.now()
       if (!(await replica.commitData(data => resetData(data, scope, nowMs)))) return false
-      requestSync()
       // A container that fails here also failed for the snapshot, which `storageProblem` reports.
       await ruleStore.deleteBackups().catch(() => undefined)
       return true

@@ -12,12 +12,10 @@ import type { DataLayer } from './dataLayer'
 
 export function createEditActions(getDataLayer: () => DataLayer): EditActions {
   async function runValidatedEdit(edit: (data: LocalData) => Result<LocalData>): Promise<EditOutcome> {
-    const { replica, engine } = getDataLayer()
+    const { replica } = getDataLayer()
     const result = edit(replica.getData())
     if (!result.ok) return { status: 'invalid', error: result.error }
-    const write = replica.updateData(() => result.value)
-    engine.requestSync()
-    return { status: (await write) ? 'saved' : 'unsaved' }
+    return { status: (await replica.updateData(() => result.value)) ? 'saved' : 'unsaved' }
   }
 
   function runEdit(edit: (data: LocalData) => LocalData): Promise<EditOutcome> {
@@ -34,6 +32,10 @@ export function createEditActions(getDataLayer: () => DataLayer): EditActions {
     deleteIdentity: identityId => runEdit(data => deleteIdentity(data, identityId, Date.now())),
     setDefaultIdentity: defaultIdentityId => runEdit(data => updateSettings(data, { defaultIdentityId })),
     finishOnboarding: () => runEdit(data => updateSettings(data, { onboardingDone: true })),
-    setSyncEnabled: syncEnabled => runEdit(data => setSyncEnabled(data, syncEnabled)),
+    setSyncEnabled(syncEnabled) {
+      const outcome = runEdit(data => setSyncEnabled(data, syncEnabled))
+      getDataLayer().engine.requestSync()
+      return outcome
+    },
   }
 }

@@ -20,7 +20,7 @@ export function createTransferActions(
     async importRules(file) {
       const sizeError = validateImportSize(file.byteCount)
       if (sizeError) return { ok: false, error: sizeError }
-      const { replica, engine } = getDataLayer()
+      const { replica } = getDataLayer()
       onProgress(0)
       try {
         const content = await file.readText().catch(() => null)
@@ -29,7 +29,6 @@ export function createTransferActions(
         if (!plan.ok) return plan
         const isSaved = await replica.commitData(data => mergeIncomingRecords(data, listRecords(plan.value.records)))
         if (!isSaved) return createFailure('The rules could not be saved. Free up some storage and try again.')
-        engine.requestSync()
         return createSuccess(plan.value.summary)
       } finally {
         onProgress(null)

@@ -8,8 +8,10 @@ import type { KeyValueStorage } from './keyValueStorage'
 import { loadLocalData } from './loadLocalData'
 import type { LocalData } from './localData'
 import { createLocalStore } from './localStore'
+import type { RecordSet } from './mergeRecords'
 import { type ChangeFiles, readChangeFiles } from './readChangeFiles'
 import type { RuleStore } from './ruleStore'
+import { hasEqualFields } from './shallowEquality'
 import { createSnapshotPublisher } from './snapshotPublisher'
 import type { StorageProblem } from './storageProblem'
 
@@ -22,6 +24,8 @@ export interface AppReplicaDependencies {
   deferWrite(): Promise<void>
   /** Called after the data or the problem may have changed. */
   onChange(): void
+  /** Called after a write that changed some record, while the sync queue is not empty. */
+  onChangesQueued(): void
 }
 
 export type DataTransform = (data: LocalData) => LocalData
@@ -42,7 +46,7 @@ export interface AppReplica {
 export type AppReplicaLoad = { status: 'ok'; replica: AppReplica } | { status: 'loadFailed' | 'newerFormat' }
 
 export async function loadAppReplica(dependencies: AppReplicaDependencies): Promise<AppReplicaLoad> {
-  const { localStorage, ruleStore, getTime, createId, deferWrite, onChange } = dependencies
+  const { localStorage, ruleStore, getTime, createId, deferWrite, onChange, onChangesQueued } = dependencies
   const localStore = createLocalStore(localStorage, createId)
   const load = await loadLocalData(localStore, ruleStore, createId).catch(() => ({ status: 'loadFailed' }) as const)
   if (load.status !== 'ok') return load
@@ -50,6 +54,7 @@ export async function loadAppReplica(dependencies: AppReplicaDependencies): Prom
   const publishSnapshot = createSnapshotPublisher(ruleStore, createId)
   const enqueue = pLimit(1)
   let data = load.data
+  let savedRecords: RecordSet = { rules: data.rules, identities: data.identities }
   let failure: StorageProblem | null = null
   let notice: StorageProblem | null = load.notice
   let queuedRun: Promise<boolean> | null = null
@@ -89,6 +94,10 @@ export async function loadAppReplica(dependencies: AppReplicaDependencies): Prom
     const isSaved = await writeLocalCopy(savedData)
     failure = isSaved ? await writeContainer(savedData, files).catch(() => 'containerFailed' as const) : 'saveFailed'
     onChange()
+    if (isSaved && !hasEqualFields(savedRecords, savedData)) {
+      savedRecords = { rules: savedData.rules, identities: savedData.identities }
+      if (savedData.pendingChanges.size > 0) onChangesQueued()
+    }
     return isSaved
   }
 

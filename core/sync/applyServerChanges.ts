@@ -21,18 +21,33 @@ export function applyPushResult(data: LocalData, { serverRecords, purgedKeys }: 
 /** Afterwards, each of `serverRecords` is pending exactly when the local version is newer. */
 function mergeServerRecords(data: LocalData, serverRecords: readonly StoredRecord[]): LocalData {
   if (serverRecords.length === 0) return data
-  const merged = mergeIncomingRecords(data, serverRecords)
+  let merged = data
+  let comparison = compareVersions(data, serverRecords)
+  // Most responses only repeat what this device pushed, and those need no merge.
+  if (comparison.newerRecords.length + comparison.equalKeys.length < serverRecords.length) {
+    merged = mergeIncomingRecords(data, serverRecords)
+    comparison = compareVersions(merged, serverRecords)
+  }
+  const { newerRecords, equalKeys } = comparison
+  return { ...merged, pendingChanges: enqueueRecords(dequeueKeys(merged.pendingChanges, equalKeys), newerRecords) }
+}
+
+/** Finds the local records that are newer than, or equal to, their version in `serverRecords`. */
+function compareVersions(
+  data: LocalData,
+  serverRecords: readonly StoredRecord[],
+): { newerRecords: StoredRecord[]; equalKeys: string[] } {
   const serverRecordsByKey = new Map(serverRecords.map(record => [getRecordKey(record), record]))
   const newerRecords: StoredRecord[] = []
-  const confirmedKeys: string[] = []
-  for (const record of listRecords(merged)) {
+  const equalKeys: string[] = []
+  for (const record of listRecords(data)) {
     const key = getRecordKey(record)
     const serverRecord = serverRecordsByKey.get(key)
-    if (!serverRecord) continue
+    if (!serverRecord || isNewerRecord(serverRecord, record)) continue
     if (isNewerRecord(record, serverRecord)) newerRecords.push(record)
-    else confirmedKeys.push(key)
+    else equalKeys.push(key)
   }
-  return { ...merged, pendingChanges: enqueueRecords(dequeueKeys(merged.pendingChanges, confirmedKeys), newerRecords) }
+  return { newerRecords, equalKeys }
 }
 
 /**

@@ -43,10 +43,12 @@ export async function runSchedule({ deviceProfiles, callDelays, steps }: Schedul
   let timeMs = Date.parse(BASE_TIMESTAMP)
   let callCount = 0
   let idCount = 0
+  let isConcurrent = false
 
   // The multiplier makes the order of ids unrelated to the order of creation.
   const createId = () => (Math.imul(++idCount, 0x9e3779b1) >>> 0).toString(16).padStart(8, '0')
   async function waitForTurn() {
+    if (!isConcurrent) return
     for (let remaining = selectItem(callDelays, callCount++)!; remaining > 0; remaining--) await null
   }
   const startDevice = (skewMs: number, index: number) =>
@@ -54,7 +56,9 @@ export async function runSchedule({ deviceProfiles, callDelays, steps }: Schedul
   const devices = await Promise.all(deviceProfiles.map(({ clockSkewMs }, index) => startDevice(clockSkewMs, index)))
 
   async function runActions(actions: Action[]) {
+    isConcurrent = actions.length > 1
     await Promise.all(actions.map(action => runAction({ ...action, device: devices[action.deviceIndex]!, history })))
+    isConcurrent = false
     for (const device of devices) await device.recoverProcesses()
   }
 

@@ -38,7 +38,8 @@ export async function createDevice(environment: DeviceEnvironment) {
       getTime,
       createId,
       deferWrite: waitForTurn,
-      onChange: () => undefined,
+      onChange() {},
+      onChangesQueued() {},
     })
     if (load.status !== 'ok') throw new Error(`The app of device ${deviceId} did not load: ${load.status}`)
     const { replica } = load
