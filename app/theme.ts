@@ -11,6 +11,8 @@ export const BORDER_WIDTH = 2
 export const MIN_TOUCH_SIZE = 44
 export const MAX_COLUMN_WIDTH = 680
 export const MAX_FONT_SCALE = 2.4
+/** The header has a fixed height. */
+export const MAX_HEADER_FONT_SCALE = 1.4
 export const PRESSED_OPACITY = 0.6
 export const DISABLED_OPACITY = 0.4
 

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react'
+import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, useWindowDimensions } from 'react-native'
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native'
 
 import { ExtensionCheck } from '../components/onboarding/ExtensionCheck'
 import { OnboardingPage } from '../components/onboarding/OnboardingPage'
@@ -13,6 +13,7 @@ import { useAppStore } from '../store/useAppStore'
 export function OnboardingScreen({ navigation, route }: ScreenProps<'Onboarding'>): ReactElement {
   const { t } = useTranslation()
   const { width } = useWindowDimensions()
+  const [height, setHeight] = useState<number>()
   const finishOnboarding = useAppStore(state => state.finishOnboarding)
   const initialIndex = ONBOARDING_STEPS.indexOf(route.params?.initialStep ?? 'introduction')
   const { pageIndex, scrollX, showPage, scrollViewProps } = usePager(width, initialIndex)
@@ -25,9 +26,12 @@ export function OnboardingScreen({ navigation, route }: ScreenProps<'Onboarding'
 
   return (
     <>
-      <ScrollView {...scrollViewProps}>
+      <ScrollView
+        {...scrollViewProps}
+        style={styles.pager}
+        onLayout={event => setHeight(event.nativeEvent.layout.height)}>
         {ONBOARDING_STEPS.map((step, index) => (
-          <OnboardingPage key={step} step={step} isCurrent={index === pageIndex} width={width}>
+          <OnboardingPage key={step} step={step} isCurrent={index === pageIndex} width={width} height={height}>
             {isLastPage && index === pageIndex && <ExtensionCheck />}
           </OnboardingPage>
         ))}
@@ -45,3 +49,7 @@ export function OnboardingScreen({ navigation, route }: ScreenProps<'Onboarding'
     </>
   )
 }
+
+const styles = StyleSheet.create({
+  pager: { flex: 1 },
+})

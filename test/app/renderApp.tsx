@@ -2,40 +2,24 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native'
 
 import { App } from '../../App'
 import type { AppServices } from '../../app/services/appServices'
-import type { ExtensionStatus } from '../../core/storage/containerFiles'
 import { createRuleStore } from '../../core/storage/ruleStore'
+import { createFakeSyncTransport } from '../../dev/FakeSyncTransport'
 import { createMemoryContainer } from '../support/memoryContainer'
+import { createMemoryStorage } from '../support/memoryStorage'
 import { buildSnapshot, type SnapshotFields } from '../support/records'
 
-const NO_RECORDS = { rules: [], identities: [] }
-
-/** In-memory storage, and an iCloud account that accepts every push. */
+/** In-memory storage and iCloud. */
 export function createTestServices(overrides: Partial<AppServices> = {}): AppServices {
-  const { readFile, writeFile, deleteFile } = createMemoryContainer()
   return {
     container: createMemoryContainer(),
-    localStorage: { getItem: readFile, setItem: writeFile, removeItem: deleteFile },
-    syncTransport: {
-      getStatus: async () => ({ accountId: 'account' }),
-      pullChanges: async token => ({ scope: token ? 'delta' : 'newZone', records: NO_RECORDS, token: 'token' }),
-      pushChanges: async () => ({ newerRecords: NO_RECORDS, error: null }),
-      addRemoteChangeListener: () => () => undefined,
-    },
+    localStorage: createMemoryStorage(),
+    syncTransport: createFakeSyncTransport(),
     files: { exportFile: async () => undefined, pickFile: async () => null },
     safari: { canOpenSettings: true, openSettings: async () => undefined, isExtensionEnabled: async () => null },
     deviceKind: 'iphone',
     appVersion: '1.2.3',
     ...overrides,
   }
-}
-
-export function writeExtensionStatus({ container }: AppServices, fields: Partial<ExtensionStatus> = {}) {
-  const defaults = { hasWebsiteAccess: true, unappliedRuleCount: 0, skippedRecordCount: 0 }
-  return createRuleStore(container).writeStatus('instance', {
-    heartbeatAt: new Date().toISOString(),
-    ...defaults,
-    ...fields,
-  })
 }
 
 /** Renders the whole app over stored data with the given fields. Onboarding is done unless `settings` says otherwise. */

@@ -3,7 +3,7 @@ import { setUpTests } from 'react-native-reanimated'
 
 // The first render of a test file transforms and loads React Native's lazily required modules.
 jest.setTimeout(90_000)
-configure({ asyncUtilTimeout: 30_000 })
+configure({ asyncUtilTimeout: 15_000 })
 setUpTests()
 
 jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...jest.requireActual('@gorhom/bottom-sheet/mock') }))

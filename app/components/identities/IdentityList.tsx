@@ -64,7 +64,14 @@ export function IdentityList({ onSelect, onAdd }: IdentityListProps): ReactEleme
       case 'gap':
         return <View style={styles.gap} />
       case 'empty':
-        return <ListItem icon="content-paste" title={t('identities.emptyCustom')} onPress={onAdd} />
+        return (
+          <ListItem
+            icon="content-paste"
+            title={t('identities.empty.title')}
+            subtitle={t('identities.empty.message')}
+            onPress={onAdd}
+          />
+        )
       case 'identity': {
         const { identity, hasSeparator } = row
         const count = ruleCounts.get(identity.id)

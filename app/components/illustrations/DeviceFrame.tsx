@@ -12,7 +12,7 @@ export interface IllustrationProps {
   deviceKind: DeviceKind
 }
 
-interface DeviceFrameProps extends IllustrationProps {
+export interface DeviceFrameProps extends IllustrationProps {
   /** A phone is taller than the canvas, so only one of its halves is drawn. */
   phoneHalf?: 'top' | 'bottom'
   children: ReactNode

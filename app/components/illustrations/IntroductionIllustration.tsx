@@ -16,13 +16,12 @@ const CARDS = [
 
 /** Three sites, each with its own identity. */
 export function IntroductionIllustration({ deviceKind }: IllustrationProps): ReactElement {
-  const firstCardY = deviceKind === 'iphone' ? 36 : 94
   return (
     <SafariWindow deviceKind={deviceKind}>
       {CARDS.map(({ x, host, presetId, glyph }, index) => {
         const isCurrent = host === EXAMPLE_HOST
         return (
-          <G key={host} transform={`translate(${x} ${firstCardY + index * 61})`}>
+          <G key={host} transform={`translate(${x} ${96 + index * 61})`}>
             <Panel x={0} y={0} width={202} height={50} />
             <Box x={9} y={8} width={34} height={34} radius={17} fill={isCurrent ? 'primary' : 'primaryTint'} />
             <Glyph name={glyph} x={26} y={25} size={19} color={isCurrent ? 'onPrimary' : 'primary'} />

@@ -25,9 +25,9 @@ export function WindowButtons({ x, y }: Point): ReactElement {
 
 /** Safari's settings window on a Mac, with the Extensions tab selected. Its content starts 66 units below `y`. */
 export function SafariSettingsWindow({
-  isTabHighlighted,
+  tabPressNumber,
   ...bounds
-}: Bounds & { isTabHighlighted?: boolean }): ReactElement {
+}: Bounds & { tabPressNumber?: number }): ReactElement {
   const { t } = useTranslation()
   const { x, y, width } = bounds
   const firstTabX = x + (width - SETTINGS_TABS.length * TAB_WIDTH) / 2
@@ -53,7 +53,7 @@ export function SafariSettingsWindow({
               anchor="middle"
               isBold={isSelected}
             />
-            {isSelected && isTabHighlighted && <Highlight {...tab} />}
+            {isSelected && tabPressNumber && <Highlight {...tab} />}
           </G>
         )
       })}

@@ -37,9 +37,9 @@ export function OpenSettingsIllustration({ deviceKind }: IllustrationProps): Rea
       <Label text={t('aboutSafari')} x={46} y={82} size={11} color="textMuted" />
       <Box x={37} y={96} width={126} height={26} fill="primaryTint" />
       <Label text={t('settingsMenuItem')} x={46} y={109} color="primary" isBold />
-      <Highlight x={37} y={96} width={126} height={26} />
+      <Highlight x={37} y={96} width={126} height={26} pressNumber={1} />
       <Label text={t('clearHistory')} x={46} y={136} size={11} color="textMuted" />
-      <SafariSettingsWindow x={66} y={164} width={264} height={100} isTabHighlighted />
+      <SafariSettingsWindow x={66} y={164} width={264} height={100} tabPressNumber={2} />
       <Box x={80} y={244} width={56} height={6} fill="border" />
       <Box x={156} y={244} width={140} height={6} fill="border" />
     </DeviceFrame>

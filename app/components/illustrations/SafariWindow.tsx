@@ -1,18 +1,24 @@
-import type { ReactElement, ReactNode } from 'react'
+import type { ReactElement } from 'react'
 
 import type { DeviceKind } from '../../services/appServices'
 
-import { DeviceFrame, type IllustrationProps } from './DeviceFrame'
+import { DeviceFrame, type DeviceFrameProps } from './DeviceFrame'
 import { WindowButtons } from './MacWindow'
 import { type Bounds, Box, Glyph, Label } from './shapes'
 
 export const EXAMPLE_HOST = 'example.com'
 
 const TEXT_LINE_FRACTIONS = [0.55, 1, 0.92, 1, 0.7]
-const LAYOUTS: Record<DeviceKind, { page: Bounds; addressBar: Bounds; backX: number; moreX: number }> = {
+const LAYOUTS: Record<DeviceKind | 'iphoneTop', { page: Bounds; addressBar: Bounds; backX: number; moreX: number }> = {
   iphone: {
     page: { x: 86, y: 20, width: 188, height: 204 },
     addressBar: { x: 108, y: 238, width: 144, height: 32 },
+    backX: 92,
+    moreX: 268,
+  },
+  iphoneTop: {
+    page: { x: 86, y: 84, width: 188, height: 204 },
+    addressBar: { x: 108, y: 42, width: 144, height: 32 },
     backX: 92,
     moreX: 268,
   },
@@ -31,12 +37,13 @@ const LAYOUTS: Record<DeviceKind, { page: Bounds; addressBar: Bounds; backX: num
 }
 
 /** Safari showing a web page. */
-export function SafariWindow({ deviceKind, children }: IllustrationProps & { children: ReactNode }): ReactElement {
-  const { page, addressBar, backX, moreX } = LAYOUTS[deviceKind]
+export function SafariWindow({ deviceKind, phoneHalf = 'top', children }: DeviceFrameProps): ReactElement {
+  const { page, addressBar, backX, moreX } =
+    LAYOUTS[deviceKind === 'iphone' && phoneHalf === 'top' ? 'iphoneTop' : deviceKind]
   const barY = addressBar.y + addressBar.height / 2
   const textY = page.y + page.height - TEXT_LINE_FRACTIONS.length * 16
   return (
-    <DeviceFrame deviceKind={deviceKind} phoneHalf="bottom">
+    <DeviceFrame deviceKind={deviceKind} phoneHalf={phoneHalf}>
       <Box {...page} height={textY - page.y - 8} fill="primaryTint" />
       {TEXT_LINE_FRACTIONS.map((fraction, index) => (
         <Box key={index} x={page.x} y={textY + 6 + index * 16} width={page.width * fraction} height={7} fill="border" />

@@ -14,7 +14,7 @@ import { Box, Glyph, Highlight, Label, Panel, type Point } from './shapes'
 const POPUP_COLUMN_GLYPHS = ['desktop', 'phone', 'laptop', 'tablet'] as const
 const POPUP_ROW_COUNT = 3
 const LAYOUTS = {
-  iphone: { button: { x: 110, y: 239 }, menu: { x: 88, y: 158 }, popup: { x: 146, y: 22 } },
+  iphone: { button: { x: 110, y: 239 }, menu: { x: 88, y: 154 }, popup: { x: 88, y: 20 } },
   ipad: { button: { x: 223, y: 46 }, menu: { x: 176, y: 84 }, popup: { x: 24, y: 152 } },
   mac: { button: { x: 101, y: 44 }, menu: null, popup: { x: 44, y: 92 } },
 }
@@ -23,10 +23,10 @@ const LAYOUTS = {
 export function ToolbarIllustration({ deviceKind }: IllustrationProps): ReactElement {
   const { button, menu, popup } = LAYOUTS[deviceKind]
   return (
-    <SafariWindow deviceKind={deviceKind}>
+    <SafariWindow deviceKind={deviceKind} phoneHalf="bottom">
       {menu ? <ExtensionsMenu {...menu} /> : <AppMark x={button.x + 5} y={button.y + 5} size={20} />}
-      <Highlight {...button} width={30} height={30} />
-      <Popup {...popup} />
+      <Highlight {...button} width={30} height={30} pressNumber={1} />
+      <Popup {...popup} pressNumber={menu ? 3 : 2} />
     </SafariWindow>
   )
 }
@@ -40,12 +40,12 @@ function ExtensionsMenu({ x, y }: Point): ReactElement {
       <Label text={t('onboarding.drawing.manageExtensions')} x={39} y={18} size={11} color="textMuted" />
       <AppMark x={12} y={39} size={20} />
       <Label text={PRODUCT_NAME} x={39} y={49} isBold />
-      <Highlight x={5} y={34} width={150} height={30} />
+      <Highlight x={5} y={34} width={150} height={30} pressNumber={2} />
     </G>
   )
 }
 
-function Popup({ x, y }: Point): ReactElement {
+function Popup({ x, y, pressNumber }: Point & { pressNumber: number }): ReactElement {
   const { colors } = useTheme()
   return (
     <G transform={`translate(${x} ${y})`}>
@@ -62,7 +62,7 @@ function Popup({ x, y }: Point): ReactElement {
               <G key={glyph}>
                 <Box {...tile} fill={isSelected ? 'primary' : 'background'} />
                 <Glyph name={glyph} x={tile.x + 13.5} y={0} size={14} color={isSelected ? 'onPrimary' : 'primary'} />
-                {isSelected && <Highlight {...tile} />}
+                {isSelected && <Highlight {...tile} pressNumber={pressNumber} />}
               </G>
             )
           })}

@@ -39,10 +39,21 @@ export function Panel(bounds: Bounds): ReactElement {
   )
 }
 
-/** Marks the control that the user must press. */
-export function Highlight(bounds: Bounds): ReactElement {
+/** Marks the control that the user must press. `pressNumber` orders several highlights. */
+export function Highlight({ pressNumber, ...bounds }: Bounds & { pressNumber?: number }): ReactElement {
   const { colors } = useTheme()
-  return <Rect {...bounds} rx={9} fill="none" stroke={colors.accent} strokeWidth={3} />
+  const { x, y } = bounds
+  return (
+    <G>
+      <Rect {...bounds} rx={9} fill="none" stroke={colors.accent} strokeWidth={3} />
+      {pressNumber !== undefined && (
+        <G>
+          <Box x={x - 9} y={y - 9} width={16} height={16} fill="accent" />
+          <Label text={String(pressNumber)} x={x - 1} y={y - 1} size={11} color="onAccent" anchor="middle" isBold />
+        </G>
+      )}
+    </G>
+  )
 }
 
 interface LabelProps extends Point {

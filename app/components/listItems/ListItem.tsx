@@ -56,7 +56,7 @@ export function ListItem({
   return (
     <Pressable
       role="button"
-      aria-label={[title, subtitle, badge].filter(Boolean).join(', ')}
+      aria-label={[title, badge, subtitle].filter(Boolean).join(', ')}
       {...accessibilityProps}
       disabled={isDisabled}
       onPress={() => onPress()}

@@ -32,7 +32,9 @@ export function ModalOverlay({ isVisible, title, onClose, children }: ModalOverl
       onRequestClose={() => onClose()}>
       <GestureHandlerRootView onAccessibilityEscape={onClose} style={styles.overlay}>
         <View
-          style={StyleSheet.absoluteFill}
+          // The backdrop takes the initial focus. Focusing a control that is still sliding in would scroll the sheet.
+          tabIndex={-1}
+          style={styles.backdrop}
           onStartShouldSetResponder={() => true}
           onResponderRelease={() => onClose()}
         />
@@ -43,5 +45,6 @@ export function ModalOverlay({ isVisible, title, onClose, children }: ModalOverl
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  backdrop: { ...StyleSheet.absoluteFill, outlineStyle: 'solid', outlineWidth: 0 },
   overlay: { flex: 1, backgroundColor: colors.backdrop },
 }))

@@ -32,21 +32,27 @@ export function Sheet({ isVisible, title, subtitle, onClose, children }: SheetPr
         backgroundComponent={null}
         handleComponent={SheetHandle}
         enablePanDownToClose
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         topInset={insets.top + SPACING.xl}
         onClose={onClose}
         style={styles.sheet}
         containerStyle={{ marginHorizontal: Math.max(0, (width - MAX_COLUMN_WIDTH) / 2) }}>
-        <BottomSheetScrollView contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.gutter }}>
+        <BottomSheetScrollView
+          stickyHeaderIndices={[0]}
+          contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.gutter }}>
           <View style={styles.header}>
-            <View style={styles.titles}>
-              <Heading>{title}</Heading>
-              {!!subtitle && (
-                <Text variant="caption" color="textMuted">
-                  {subtitle}
-                </Text>
-              )}
+            <View style={styles.headerRow}>
+              <View style={styles.titles}>
+                <Heading numberOfLines={3}>{title}</Heading>
+                {!!subtitle && (
+                  <Text variant="caption" color="textMuted">
+                    {subtitle}
+                  </Text>
+                )}
+              </View>
+              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
             </View>
-            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </View>
           {children}
         </BottomSheetScrollView>
@@ -68,6 +74,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   sheet: { borderTopLeftRadius: SHEET_RADIUS, borderTopRightRadius: SHEET_RADIUS, backgroundColor: colors.surface },
   handle: { alignItems: 'center', padding: SPACING.sm },
   handleIndicator: { width: 36, height: 5, borderRadius: 3, backgroundColor: colors.border },
-  header: { flexDirection: 'row', alignItems: 'flex-start', paddingLeft: SPACING.gutter, paddingRight: 10 },
+  header: { backgroundColor: colors.surface },
+  headerRow: { flexDirection: 'row', alignItems: 'flex-start', paddingLeft: SPACING.gutter, paddingRight: 10 },
   titles: { flex: 1, gap: 2, paddingVertical: 10 },
 }))

@@ -28,10 +28,12 @@ interface OnboardingPageProps {
   step: OnboardingStep
   isCurrent: boolean
   width: number
+  /** Undefined until the pager has been measured. */
+  height: number | undefined
   children?: ReactNode
 }
 
-export function OnboardingPage({ step, isCurrent, width, children }: OnboardingPageProps): ReactElement {
+export function OnboardingPage({ step, isCurrent, width, height, children }: OnboardingPageProps): ReactElement {
   const { t } = useTranslation()
   const { deviceKind } = useServices()
   const Illustration = ILLUSTRATIONS[step]
@@ -43,7 +45,7 @@ export function OnboardingPage({ step, isCurrent, width, children }: OnboardingP
   const contentWidth = Math.min(width, MAX_PAGE_WIDTH) - 2 * SPACING.gutter
   useAnnouncement(isCurrent ? `${progress}: ${title}` : null)
   return (
-    <View aria-hidden={!isCurrent} style={{ width }}>
+    <View aria-hidden={!isCurrent} style={{ width, height }}>
       <ScrollView
         alwaysBounceVertical={false}
         tabIndex={isCurrent ? 0 : -1}

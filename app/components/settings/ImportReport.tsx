@@ -37,9 +37,11 @@ export function ImportReport({ result, onDismiss }: ImportReportProps): ReactEle
           <Text variant="caption" color="warning">
             {t('settings.import.skipReason', { skippedCount: count, message })}
           </Text>
-          <Text variant="code" color="warning">
-            {[...examples, ...(count > examples.length ? ['…'] : [])].join(', ')}
-          </Text>
+          {examples.map((example, index) => (
+            <Text key={index} variant="footnote" numberOfLines={1} ellipsizeMode="middle" style={styles.example}>
+              {example}
+            </Text>
+          ))}
         </View>
       ))}
       {unlistedCount > 0 && (
@@ -52,5 +54,6 @@ export function ImportReport({ result, onDismiss }: ImportReportProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  reason: { marginTop: SPACING.sm },
+  reason: { gap: 2, marginTop: SPACING.sm },
+  example: { marginLeft: SPACING.md },
 })

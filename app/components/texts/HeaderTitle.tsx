@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react'
 
-import { Heading } from './Heading'
+import { MAX_HEADER_FONT_SCALE } from '../../theme'
 
-/** The header has a fixed height. */
-const MAX_HEADER_FONT_SCALE = 1.4
+import { Heading } from './Heading'
 
 export function HeaderTitle({ title }: { title: string }): ReactElement {
   return (

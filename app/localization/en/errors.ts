@@ -30,8 +30,8 @@ export const errors = {
       message: 'A damaged file was restored from its second copy. Check your most recent changes.',
     },
     unrecoverable: {
-      title: 'Some data could not be recovered',
-      message: 'A damaged file was set aside. If rules are missing, import an export or let iCloud sync them.',
+      title: 'Some data may be missing',
+      message: 'A damaged file was set aside. Check your rules. An export or iCloud can bring back any that are gone.',
     },
   },
 } as const

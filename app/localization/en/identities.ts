@@ -1,7 +1,7 @@
 export const identities = {
   title: 'Identities',
   addIdentity: 'Add custom identity',
-  emptyCustom: 'Paste a User Agent string to add one',
+  empty: { title: 'No custom identities yet', message: 'Paste a User Agent string to add one' },
   unrecognized: 'Unrecognized browser',
   deviceClasses: { desktop: 'Desktop', tablet: 'Tablet', phone: 'Phone' },
   usage_zero: 'Not used by any rule',
