@@ -17,7 +17,7 @@ const STYLES = `
   h1, td { overflow-wrap: anywhere }
   a { color: ${primary} }
   button { padding: 10px 16px; font: inherit; color: ${onHeader}; background: ${primary}; border: 0; border-radius: 4px }
-  iframe { width: 100%; height: 420px; border: 0 }
+  iframe { width: 100%; height: 320px; border: 0 }
   .phone-layout { display: none }
   @media (max-width: 767px) { .phone-layout { display: inline } .desktop-layout { display: none } }
 `

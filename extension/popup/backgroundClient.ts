@@ -1,5 +1,3 @@
-import pTimeout from 'p-timeout'
-
 import type { PopupRequest, PopupResponse } from '../messages'
 
 const STATE_TIMEOUT_MS = 5000
@@ -9,7 +7,8 @@ const EDIT_TIMEOUT_MS = 20_000
 
 /** Resolves to undefined when the background does not answer in time. */
 export function sendRequest(request: PopupRequest): Promise<PopupResponse | undefined> {
-  const milliseconds = request.type === 'popup/getState' ? STATE_TIMEOUT_MS : EDIT_TIMEOUT_MS
+  const timeoutMs = request.type === 'popup/getState' ? STATE_TIMEOUT_MS : EDIT_TIMEOUT_MS
   const response = browser.runtime.sendMessage<PopupRequest, PopupResponse | undefined>(request)
-  return pTimeout(response, { milliseconds }).catch(() => undefined)
+  const timeout = new Promise<undefined>(resolve => setTimeout(resolve, timeoutMs))
+  return Promise.race([response.catch(() => undefined), timeout])
 }

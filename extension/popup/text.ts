@@ -52,7 +52,7 @@ export const TEXT = {
   reopen: 'Reopen',
   switchAndReopen: 'Switch and reopen',
   formatConsentTitle: (pattern: string): string => `Save a rule for ${pattern}?`,
-  consentBody: 'It also applies outside Private Browsing, shows in the app and syncs with iCloud.',
+  consentBody: 'It won’t be private: it applies in all tabs and syncs.',
   saveRule: 'Save rule',
 
   readingPage: 'Reading the page…',
@@ -62,5 +62,5 @@ export const TEXT = {
   copy: 'Copy',
   copied: 'Copied',
   copyFailed: 'Couldn’t copy',
-  help: 'If the site misbehaves or a bot check loops, choose “No change”.',
+  help: 'If the site misbehaves or a bot check loops, choose “No\u00a0change”.',
 }

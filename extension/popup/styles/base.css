@@ -96,13 +96,17 @@ button:disabled {
 /* A host loses its start, so that the registrable domain stays visible. */
 .truncated:has(bdi) {
   direction: rtl;
+  text-align: left;
 }
 
-/* Enlarged text wraps instead. */
+/* The details view and enlarged text show everything. */
+body:has([aria-expanded='true']) .truncated {
+  white-space: normal;
+}
+
 @container (width < 18rem) {
   .truncated {
     white-space: normal;
-    text-align: left;
   }
 }
 
