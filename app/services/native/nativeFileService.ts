@@ -13,9 +13,11 @@ export function presentShareSheet(fileUrl: string): Promise<void> {
 
 /** Deletes `file` after reading it, so that no copy of the user's rules outlives "Reset all data" in the cache. */
 async function consumeCachedCopy(file: File): Promise<string> {
-  const bytes = await file.bytes()
-  file.delete()
-  return new TextDecoder().decode(bytes)
+  try {
+    return await file.text()
+  } finally {
+    file.delete()
+  }
 }
 
 async function pickFile(): Promise<PickedFile | null> {
