@@ -23,9 +23,9 @@ export function createHeartbeatWriter(
     return instanceId
   }
 
-  return async ({ unappliedRuleCount, skippedRecordCount }) => {
+  return async ({ policy, unappliedRuleCount, skippedRecordCount }) => {
     const hasWebsiteAccess = await browser.permissions.contains({ origins: [ALL_WEBSITES] })
-    const values = { hasWebsiteAccess, unappliedRuleCount, skippedRecordCount }
+    const values = { hasWebsiteAccess, appliedRuleCount: policy.rules.length, unappliedRuleCount, skippedRecordCount }
     const write = { timeMs: Date.now(), valuesJson: JSON.stringify(values) }
     if (write.valuesJson === lastWrite.valuesJson && write.timeMs - lastWrite.timeMs < HEARTBEAT_INTERVAL_MS) return
     await ruleStore.writeStatus(await loadInstanceId(), { heartbeatAt: toTimestamp(write.timeMs), ...values })
