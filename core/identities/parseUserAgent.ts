@@ -28,7 +28,7 @@ const SYSTEMS_BY_PARSED_NAME = new Map<string, OperatingSystem>([
 
 export function parseUserAgent(uaString: string): ParsedUserAgent {
   // The constructor would replace an empty string with `navigator.userAgent`.
-  const { browser: parsedBrowser, os: parsedOs, device } = new UAParser().setUA(uaString).getResult()
+  const { browser: parsedBrowser, os: parsedOs, device } = new UAParser(uaString || ' ').getResult()
 
   const browser = BROWSERS_BY_PARSED_NAME.get(parsedBrowser.name?.toLowerCase() ?? '') ?? 'other'
   const system = SYSTEMS_BY_PARSED_NAME.get(parsedOs.name?.toLowerCase() ?? '') ?? 'other'
