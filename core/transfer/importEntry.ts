@@ -20,6 +20,14 @@ interface RecordMetadata {
 
 const UuidSchema = v.pipe(v.string(), v.uuid())
 
+const DateTimeSchema = v.pipe(
+  v.string(),
+  v.isoTimestamp(),
+  v.toDate(),
+  v.transform(date => date.toISOString()),
+  TimestampSchema,
+)
+
 export const KeywordSchema = v.pipe(
   v.union([v.string(), v.number()]),
   v.transform(value => cleanPastedText(String(value))),
@@ -32,7 +40,7 @@ export const FlagSchema = v.pipe(
 
 export const EntryMetadataSchema = v.object({
   id: v.fallback(v.nullish(KeywordSchema), null),
-  createdAt: v.fallback(v.nullish(TimestampSchema), null),
+  createdAt: v.fallback(v.nullish(DateTimeSchema), null),
   deleted: v.nullish(FlagSchema),
 })
 

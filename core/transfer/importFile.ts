@@ -15,14 +15,16 @@ export interface ImportFile {
   rules: unknown[]
 }
 
+const FormatSchema = v.nullish(v.pipe(v.string(), v.trim(), v.toLowerCase(), v.value(EXPORT_FORMAT)))
+
 const NewerFileSchema = v.object({
-  format: v.nullish(v.pipe(v.string(), v.trim(), v.toLowerCase(), v.value(EXPORT_FORMAT))),
+  format: FormatSchema,
   formatVersion: v.pipe(v.union([v.number(), v.string()]), v.toNumber(), v.gtValue(EXPORT_FORMAT_VERSION)),
 })
 
 const FileSchema = v.pipe(
   v.object({
-    format: NewerFileSchema.entries.format,
+    format: FormatSchema,
     identities: v.nullish(v.array(v.unknown())),
     rules: v.nullish(v.array(v.unknown())),
   }),
@@ -44,7 +46,11 @@ export function parseImportFile(content: string): Result<ImportFile> {
   if (!text) return createFailure('This file is empty.')
 
   const json = v.safeParse(v.pipe(v.string(), v.parseJson()), text)
-  if (!json.success) return createFailure(`This file is not valid JSON: ${json.issues[0].received}.`)
+  if (!json.success) {
+    // `received` is the parser's message in quotes, which can cite several lines of the file.
+    const reason = json.issues[0].received.slice(1, -1).replace(/\s+/g, ' ')
+    return createFailure(`This file is not valid JSON (${reason}).`)
+  }
   if (Array.isArray(json.output)) return createSuccess({ identities: [], rules: json.output })
   if (v.is(NewerFileSchema, json.output)) {
     return createFailure(`This file is from a newer version of ${PRODUCT_NAME}. Update the app to import it.`)

@@ -40,7 +40,7 @@ describe('planImport', () => {
     expect(merged.rules.map(rule => rule.id)).toEqual(rules.map(rule => rule.id))
   })
 
-  it('ignores a byte-order mark, CRLF, unknown keys and the spelling of keywords', async () => {
+  it('ignores a byte-order mark, CRLF, unknown keys and the spelling of keywords and times', async () => {
     const content = JSON.stringify(fixture, null, 2)
     const variant = `\ufeff${content}`
       .replaceAll('{\n', '{ "note": [1],\n')
@@ -48,6 +48,7 @@ describe('planImport', () => {
       .replaceAll('"domain"', '"DOMAIN"')
       .replace('"chrome-win"', '" Chrome-Win"')
       .replace('false', '"FALSE"')
+      .replaceAll('T09:00:00.000Z', 'T14:30:00+05:30')
     expect(await planImport(variant, NO_RECORDS, OPTIONS)).toEqual(await planImport(content, NO_RECORDS, OPTIONS))
   })
 
