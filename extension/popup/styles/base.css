@@ -99,13 +99,14 @@ button:disabled {
   text-align: left;
 }
 
-/* The details view and enlarged text show everything. */
+/* The details view shows everything. */
 body:has([aria-expanded='true']) .truncated {
   white-space: normal;
 }
 
 @container (width < 18rem) {
-  .truncated {
+  #identity,
+  .rule-line + * {
     white-space: normal;
   }
 }

@@ -97,7 +97,9 @@
   }
 
   .tile-row {
-    font-size: 0.71875rem;
+    grid-template-columns: 4em repeat(5, minmax(0, 1fr));
+    gap: 3px;
+    font-size: 0.7rem;
   }
 }
 

@@ -42,5 +42,6 @@ h1 > :nth-child(2) {
 @container (width < 18rem) {
   h1 {
     flex-wrap: wrap;
+    font-size: 0.875rem;
   }
 }

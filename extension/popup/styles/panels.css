@@ -139,6 +139,13 @@ h2 {
   background: var(--primary);
 }
 
+@container (width < 22rem) {
+  #actions {
+    padding-inline: 8px;
+    font-size: 0.75rem;
+  }
+}
+
 @container (width < 18rem) {
   .notice {
     flex-wrap: wrap;
