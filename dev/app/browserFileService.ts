@@ -8,17 +8,18 @@ async function downloadFile(fileName: string, text: string): Promise<void> {
   URL.revokeObjectURL(link.href)
 }
 
-function uploadFile(): Promise<PickedFile | null> {
-  return new Promise(resolve => {
-    const input = document.createElement('input')
-    input.type = 'file'
-    input.addEventListener('cancel', () => resolve(null))
-    input.addEventListener('change', () => {
-      const file = input.files?.[0]
-      resolve(file ? { name: file.name, byteCount: file.size, readText: () => file.text() } : null)
-    })
+async function uploadFile(): Promise<PickedFile | null> {
+  const input = Object.assign(document.createElement('input'), { type: 'file', hidden: true })
+  // A detached input can be garbage-collected while its dialog is open.
+  document.body.append(input)
+  await new Promise(resolve => {
+    input.addEventListener('cancel', resolve)
+    input.addEventListener('change', resolve)
     input.click()
   })
+  input.remove()
+  const file = input.files?.[0]
+  return file ? { name: file.name, byteCount: file.size, readText: () => file.text() } : null
 }
 
 export const browserFileService: FileService = { exportFile: downloadFile, pickFile: uploadFile }

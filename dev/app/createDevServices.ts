@@ -1,4 +1,4 @@
-import { createStore, del, get, set } from 'idb-keyval'
+import { createStore, get, set } from 'idb-keyval'
 
 import type { AppServices } from '../../app/services/appServices'
 import type { KeyValueStorage } from '../../core/storage/keyValueStorage'
@@ -15,7 +15,6 @@ function createDeviceStorage(deviceId: string): KeyValueStorage {
   return {
     getItem: async key => (await get<string>(key, store)) ?? null,
     setItem: (key, value) => set(key, value, store),
-    removeItem: key => del(key, store),
   }
 }
 

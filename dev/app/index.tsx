@@ -5,6 +5,7 @@ import { App } from '../../App'
 
 import { createDevServices } from './createDevServices'
 import { loadDevOptions } from './devOptions'
+import { keepCoveredScreenLayout } from './keepCoveredScreenLayout'
 
 const services = createDevServices(loadDevOptions())
 
@@ -12,4 +13,5 @@ function DevApp(): ReactElement {
   return <App services={services} />
 }
 
+keepCoveredScreenLayout()
 registerRootComponent(DevApp)
