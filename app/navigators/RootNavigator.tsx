@@ -55,8 +55,6 @@ export function RootNavigator(): ReactElement | null {
   return (
     <NavigationContainer linking={LINKING} theme={navigationTheme} onReady={hideSplashScreen}>
       <Stack.Navigator
-        // A detached screen has no size, so its list would render every row and lose its scroll position.
-        detachInactiveScreens={false}
         initialRouteName={onboardingDone ? 'Home' : 'Onboarding'}
         screenLayout={renderScreenLayout}
         screenOptions={stackOptions}>
