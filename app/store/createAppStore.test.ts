@@ -3,6 +3,7 @@ import { AppState } from 'react-native'
 
 import { createFakeCloud } from '../../dev/cloud/fakeCloud'
 import { createFakeSyncTransport } from '../../dev/FakeSyncTransport'
+import { writeExtensionStatus } from '../../test/support/extensionStatus'
 import { createMemoryDevice } from '../../test/support/memoryDevice'
 import { buildDomainRules, buildRule } from '../../test/support/records'
 
@@ -67,6 +68,16 @@ test('a poll that finds no change notifies no subscriber', async () => {
   subscribe(listener)
   await jest.advanceTimersByTimeAsync(3 * CONTAINER_POLL_INTERVAL_MS)
   expect(listener).not.toHaveBeenCalled()
+})
+
+test('the number of unapplied rules follows the edits made before the extension runs again', async () => {
+  const { getState, container } = await startStore()
+  await flushWork(getState().importRules(createPickedFile(JSON.stringify(buildDomainRules(5)))))
+  await writeExtensionStatus(container, { appliedRuleCount: 3, unappliedRuleCount: 2 })
+  await getState().refresh()
+  expect(getState().extension).toMatchObject({ state: 'enabled', unappliedRuleCount: 2 })
+  await flushWork(getState().setRuleEnabled(getState().rules[0].id, false))
+  expect(getState().extension.unappliedRuleCount).toBe(1)
 })
 
 test('a failed save is reported and retried', async () => {

@@ -1,16 +1,15 @@
 import { createStore, type StoreApi } from 'zustand'
-import { shallow } from 'zustand/shallow'
 
 import { resetData } from '../../core/edits/resetData'
 import { updateSettings } from '../../core/edits/settingsEdits'
-import { readExtensionSummary } from '../../core/storage/extensionSummary'
+import { readExtensionSummary, UNKNOWN_EXTENSION } from '../../core/storage/extensionSummary'
 import { hasEqualFields } from '../../core/storage/shallowEquality'
 import type { AppServices } from '../services/appServices'
 
-import type { AppData, AppState } from './appState'
+import type { AppState } from './appState'
 import { type DataLayer, loadDataLayer } from './dataLayer'
 import { createEditActions } from './editActions'
-import { createAppDataSelector, INITIAL_APP_DATA } from './selectAppData'
+import { type AppDataSelector, createAppDataSelector, INITIAL_APP_DATA } from './selectAppData'
 import { createTransferActions } from './transferActions'
 import { addTriggers } from './triggers'
 
@@ -22,7 +21,8 @@ export interface AppStore {
 
 export function createAppStore(services: AppServices): AppStore {
   let dataLayer: DataLayer | null = null
-  let selectAppData: ((state: AppData) => Partial<AppData>) | null = null
+  let selectAppData: AppDataSelector | null = null
+  let extension = UNKNOWN_EXTENSION
   let runningLoad: Promise<void> | null = null
   let isStarted = false
 
@@ -32,7 +32,7 @@ export function createAppStore(services: AppServices): AppStore {
   }
 
   function updateState(): void {
-    const appData = selectAppData?.(store.getState())
+    const appData = selectAppData?.(store.getState(), extension)
     if (appData && !hasEqualFields(appData, store.getState())) store.setState(appData)
   }
 
@@ -42,8 +42,8 @@ export function createAppStore(services: AppServices): AppStore {
 
   async function readExtensionStatus({ ruleStore, replica }: DataLayer): Promise<void> {
     const isEnabled = await services.safari.isExtensionEnabled().catch(() => null)
-    const extension = await readExtensionSummary(ruleStore, isEnabled, Date.now())
-    if (!shallow(extension, store.getState().extension)) store.setState({ extension })
+    extension = await readExtensionSummary(ruleStore, isEnabled, Date.now())
+    updateState()
     const extensionHeartbeatAt = extension.heartbeatAt
     if (extensionHeartbeatAt && extensionHeartbeatAt !== replica.getData().settings.extensionHeartbeatAt) {
       void replica.updateData(data => updateSettings(data, { extensionHeartbeatAt }))
@@ -60,7 +60,7 @@ export function createAppStore(services: AppServices): AppStore {
     await readExtensionStatus(result)
     dataLayer = result
     selectAppData = createAppDataSelector(result.replica, result.engine)
-    store.setState({ ...selectAppData(store.getState()), loadStatus: 'ready' })
+    store.setState({ ...selectAppData(store.getState(), extension), loadStatus: 'ready' })
   }
 
   async function refresh(): Promise<void> {

@@ -1,7 +1,7 @@
 import { shallow } from 'zustand/shallow'
 
 import type { AppReplica } from '../../core/storage/appReplica'
-import { UNKNOWN_EXTENSION } from '../../core/storage/extensionSummary'
+import { adjustUnappliedRuleCount, type ExtensionSummary, UNKNOWN_EXTENSION } from '../../core/storage/extensionSummary'
 import { INITIAL_SETTINGS } from '../../core/storage/settings'
 import { reuseEqualArray } from '../../core/storage/shallowEquality'
 import type { SyncEngine } from '../../core/sync/syncEngine'
@@ -21,25 +21,35 @@ export const INITIAL_APP_DATA: AppData = {
   importProgress: null,
 }
 
-/** Returns a function that derives the screens' data. It scans the rules only after they have changed. */
-export function createAppDataSelector(replica: AppReplica, engine: SyncEngine): (state: AppData) => Partial<AppData> {
+export type AppDataSelector = (state: AppData, extension: ExtensionSummary) => Partial<AppData>
+
+/** The selector derives the screens' data, and scans the rules only after they have changed. */
+export function createAppDataSelector(replica: AppReplica, engine: SyncEngine): AppDataSelector {
   let scannedRules: AppData['rules'] | null = null
 
-  return state => {
-    const { rules, identities, settings } = replica.getData()
-    const syncStatus = engine.getStatus()
-    const liveIdentities = identities.filter(identity => !identity.deleted)
-    const appData: Partial<AppData> = {
+  return (state, extension) => {
+    const data = replica.getData()
+    let { rules, activeRuleCount } = state
+    if (data.rules !== scannedRules) {
+      scannedRules = data.rules
+      const liveRules = data.rules.filter(rule => !rule.deleted)
+      rules = reuseEqualArray(rules, liveRules)
+      activeRuleCount = rules.reduce((count, rule) => count + Number(rule.enabled), 0)
+    }
+    const liveIdentities = data.identities.filter(identity => !identity.deleted)
+    return {
       storageProblem: replica.getProblem(),
+      rules,
+      activeRuleCount,
       customIdentities: reuseEqualArray(state.customIdentities, liveIdentities),
-      settings,
-      syncStatus: shallow(syncStatus, state.syncStatus) ? state.syncStatus : syncStatus,
+      settings: data.settings,
+      extension: reuseEqualObject(state.extension, adjustUnappliedRuleCount(extension, activeRuleCount)),
+      syncStatus: reuseEqualObject(state.syncStatus, engine.getStatus()),
       resetScope: engine.getResetScope(),
     }
-    if (rules === scannedRules) return appData
-    scannedRules = rules
-    const liveRules = rules.filter(rule => !rule.deleted)
-    const activeRuleCount = liveRules.reduce((count, rule) => count + Number(rule.enabled), 0)
-    return { ...appData, rules: reuseEqualArray(state.rules, liveRules), activeRuleCount }
   }
+}
+
+function reuseEqualObject<Item>(previous: Item, next: Item): Item {
+  return shallow(previous, next) ? previous : next
 }

@@ -27,6 +27,7 @@ const ExtensionStatusSchema = v.object({
   hasWebsiteAccess: v.boolean(),
   /** Enabled rules at the end of the list that exceed the browser's quota. */
   unappliedRuleCount: v.number(),
+  appliedRuleCount: v.optional(v.number()),
   /** Records that failed validation. */
   skippedRecordCount: v.number(),
 })

@@ -11,6 +11,7 @@ export interface ExtensionSummary {
   hasWebsiteAccess: boolean
   /** The last `unappliedRuleCount` enabled rules exceed the browser's quota. */
   unappliedRuleCount: number
+  appliedRuleCount?: number
   /** Records that the extension ignored because they failed validation. */
   skippedRecordCount: number
 }
@@ -44,6 +45,12 @@ export async function readExtensionSummary(
     return { ...UNKNOWN_EXTENSION, heartbeatAt }
   }
   return { state: 'enabled', ...status }
+}
+
+/** On an iPhone the extension does not run while the app is open, so its count is adjusted for the edits made since. */
+export function adjustUnappliedRuleCount(summary: ExtensionSummary, activeRuleCount: number): ExtensionSummary {
+  if (summary.unappliedRuleCount === 0 || summary.appliedRuleCount === undefined) return summary
+  return { ...summary, unappliedRuleCount: Math.max(0, activeRuleCount - summary.appliedRuleCount) }
 }
 
 function getAge(status: ExtensionStatus, nowMs: number): number {
