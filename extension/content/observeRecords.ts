@@ -31,13 +31,17 @@ export function observeRecords(handleText: (text: string, isFinal: boolean) => v
     if (isObserving) handleText(chunks.join(''), false)
   }
 
-  const observer = new MutationObserver(() => {
+  function reportFinalText(): void {
     // Another extension can modify the document between two registrations.
-    if (isHtmlDocument() && isAtDocumentStart()) return
+    if (!isObserving || (isHtmlDocument() && isAtDocumentStart())) return
     stopObserving()
     handleText(chunks.join(''), true)
-  })
+  }
+
+  const observer = new MutationObserver(reportFinalText)
   observer.observe(document, { childList: true, subtree: true })
+  // A generated document can be complete already, in which case no mutation follows.
+  document.addEventListener('readystatechange', reportFinalText, { once: true })
 
   // WebKit's XML parser executes an inline script before it delivers mutation records.
   if (document.contentType.endsWith('xml') && window === top) {

@@ -7,7 +7,15 @@ import { getPatternKey, type TypedPattern } from '../../core/rules/rule'
 import { buildIdentity, buildRules } from './records'
 
 const PATHS = ['/', '/user', '/users/7', '/User', '/item/42', '/item/x?user']
-const REGEXES = ['/item/\\d+', 'user', '^http://(www|m)\\.', 'other\\.test[:/]', '/users?/']
+const REGEXES = [
+  '/item/\\d+',
+  'user',
+  '^http://(www|m)\\.',
+  'other\\.test[:/]',
+  '/users?/',
+  '^https?://([a-z]+\\.)*site\\.test:\\d+/user',
+  '^http://(www|m)\\.site\\.test:\\d+/',
+]
 
 export const CUSTOM_IDENTITIES = [1, 2, 3].map(number =>
   buildIdentity({ id: `custom-${number}`, name: `Bot ${number}`, uaString: `ExampleBot/${number}.0` }),

@@ -14,6 +14,7 @@ import {
   REGEX_RECORD,
 } from '../../content/records'
 
+import { listEnclosingDomains } from './listEnclosingDomains'
 import { ALL_URLS, findRuleHost, formatDomainPattern, formatHostPattern } from './matchPatterns'
 import { createRecordTable, type ScopedRecord } from './recordTable'
 
@@ -25,27 +26,19 @@ export interface CompiledRecords {
   registeredRules: PolicyRule[]
 }
 
-/** Returns `host` and each of its parent domains. */
-function listEnclosingDomains(host: string): string[] {
-  const domains = [host]
-  for (let index = host.indexOf('.'); index !== -1; index = host.indexOf('.', index + 1)) {
-    domains.push(host.slice(index + 1))
-  }
-  return domains
-}
-
 /**
  * Expresses first-match order in records that can arrive in any order.
  *
  * A rule whose host lies within an earlier domain rule is unreachable. Among the remaining rules, a subdomain precedes
- * its parent, and a URL rule with a host precedes that host's domain rules. Only a URL rule without a host can follow
- * a domain rule that matches the same URL, and a cutoff record states that case. A domain rule's level therefore
- * depends on nesting alone, and the rule stays a marker however many regexes precede it.
+ * its parent, and a URL rule precedes the domain rules that enclose its host. Where a URL rule can still follow a
+ * domain rule that matches the same URL, a cutoff record states the order. A domain rule's level therefore depends on
+ * nesting alone, and the rule stays a marker however many URL rules precede it.
  */
 export function compileRecords({ rules, defaultIdentity }: Policy): CompiledRecords {
   const table = createRecordTable()
   const identityIndexes = new Map(PRESETS.map(({ id }, index) => [id, FIRST_PRESET_INDEX + index]))
   const earlierDomains = new Set<string>()
+  /** Has an entry for each parent of a registered domain. */
   const nextLevels = new Map<string, number>()
   const patternsWithoutCutoff: string[] = []
   let nextRank = 0
@@ -79,11 +72,12 @@ export function compileRecords({ rules, defaultIdentity }: Policy): CompiledReco
   }
 
   function addUrlRule({ matchType, pattern, identity }: PolicyRule, host: string | null): boolean {
-    if (nextRank === MARKER_RANK_COUNT) return false
     const kind = matchType === 'prefix' ? PREFIX_RECORD : REGEX_RECORD
-    const matchPattern = host ? formatHostPattern(host) : ALL_URLS
+    const formatPattern = matchType === 'prefix' ? formatHostPattern : formatDomainPattern
+    const matchPattern = host ? formatPattern(host) : ALL_URLS
     if (!addWithIdentity(identity, matchPattern, index => [kind, nextRank, index, pattern])) return false
-    if (!host) {
+    const followsOverlappingDomain = !host || nextLevels.has(host)
+    if (followsOverlappingDomain) {
       for (const domainPattern of patternsWithoutCutoff.splice(0)) {
         table.addRecords([[CUTOFF_RECORD, nextRank]], domainPattern)
       }
@@ -93,6 +87,7 @@ export function compileRecords({ rules, defaultIdentity }: Policy): CompiledReco
   }
 
   function addRule(rule: PolicyRule): boolean {
+    if (rule.matchType !== 'domain' && nextRank === MARKER_RANK_COUNT) return false
     const host = findRuleHost(rule)
     const enclosingDomains = host ? listEnclosingDomains(host) : []
     if (enclosingDomains.some(domain => earlierDomains.has(domain))) return false

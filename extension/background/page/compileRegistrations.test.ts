@@ -75,9 +75,10 @@ describe('compileRegistrations', () => {
     expect(listInjectedPaths(registrations, UNMATCHED_URL)).toEqual([])
   })
 
-  test('confines prefix rules and custom identities to their hosts', () => {
+  test('confines prefixes, anchored regexes and custom identities to their hosts', () => {
     const { registrations } = compileRules([
       { matchType: 'prefix', pattern: 'http://localhost:3000/', identityId: 'custom-1' },
+      { matchType: 'regex', pattern: '^https://(www|m)\\.shop\\.test/item/' },
       { pattern: 'site.test', identityId: 'custom-2' },
     ])
     expect(listInjectedPaths(registrations, UNMATCHED_URL)).toEqual([])

@@ -1,5 +1,7 @@
 import { toMatchTarget } from '../../../core/rules/matcher'
-import type { TypedPattern } from '../../../core/rules/rule'
+import type { MatchType, TypedPattern } from '../../../core/rules/rule'
+
+import { findRegexDomain } from './findRegexDomain'
 
 export const ALL_URLS = '*://*/*'
 
@@ -13,10 +15,15 @@ function isValidHost(host: string): boolean {
   return HOST_NAME.test(host) || IP_ADDRESS.test(host)
 }
 
-/** Returns the host that confines `rule`, or null if there is none that a match pattern can express. */
+const HOST_FINDERS: Record<MatchType, (pattern: string) => string | null | undefined> = {
+  domain: pattern => pattern,
+  prefix: pattern => (COMPLETE_AUTHORITY.test(pattern) ? toMatchTarget(pattern)?.host : null),
+  regex: findRegexDomain,
+}
+
+/** Returns the host or domain that confines a rule, or null if there is none that a match pattern can express. */
 export function findRuleHost({ matchType, pattern }: TypedPattern): string | null {
-  if (matchType === 'regex') return null
-  const host = matchType === 'domain' ? pattern : COMPLETE_AUTHORITY.test(pattern) && toMatchTarget(pattern)?.host
+  const host = HOST_FINDERS[matchType](pattern)
   return host && isValidHost(host) ? host : null
 }
 
