@@ -7,6 +7,7 @@ import { Button } from '../components/buttons/Button'
 import { HeaderButton } from '../components/buttons/HeaderButton'
 import { FormContainer } from '../components/layout/FormContainer'
 import { ConfirmationSheet } from '../components/modals/ConfirmationSheet'
+import { abbreviateText } from '../components/rules/abbreviateText'
 import { EnabledField } from '../components/rules/editor/EnabledField'
 import { IdentityField } from '../components/rules/editor/IdentityField'
 import { MatchTypeSelector } from '../components/rules/editor/MatchTypeSelector'
@@ -74,7 +75,7 @@ export function RuleEditorScreen({ navigation, route }: ScreenProps<'RuleEditor'
           isVisible={isDeleteSheetVisible}
           icon="delete"
           title={t('ruleEditor.deletion.title')}
-          message={t('ruleEditor.deletion.message', { pattern: editedRule.pattern })}
+          message={t('ruleEditor.deletion.message', { pattern: abbreviateText(editedRule.pattern) })}
           confirmLabel={t('common.delete')}
           onConfirm={() => confirmDeletion(editedRule)}
           onCancel={() => setIsDeleteSheetVisible(false)}

@@ -5,6 +5,7 @@ import type { Rule } from '../../core/rules/rule'
 import { HeaderButton } from '../components/buttons/HeaderButton'
 import { EmptyState } from '../components/layout/EmptyState'
 import { ScreenContainer } from '../components/layout/ScreenContainer'
+import { abbreviateText } from '../components/rules/abbreviateText'
 import { RuleList } from '../components/rules/list/RuleList'
 import { RuleListHeader } from '../components/rules/list/RuleListHeader'
 import { searchRules } from '../components/rules/list/searchRules'
@@ -54,7 +55,7 @@ export function RulesScreen({ navigation }: ScreenProps<'Rules'>): ReactElement 
           <EmptyState
             icon="search"
             title={t('rules.search.emptyTitle')}
-            message={t('rules.search.emptyMessage', { query: query.trim() })}
+            message={t('rules.search.emptyMessage', { query: abbreviateText(query.trim()) })}
             action={{ label: t('rules.search.showAll'), onPress: () => setQuery('') }}
           />
         </ScreenContainer>

@@ -2,6 +2,7 @@ import { useCallback } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { Rule } from '../../../core/rules/rule'
+import { abbreviateText } from '../../components/rules/abbreviateText'
 import { getMoveTargetIndex, type RuleAction } from '../../components/rules/list/ruleActions'
 import { showToast } from '../../components/toast/showToast'
 import { useAppStore } from '../../store/useAppStore'
@@ -18,7 +19,8 @@ export function useRuleActions(): (rule: Rule, action: RuleAction) => void {
 
   return useCallback(
     (rule, action) => {
-      const { id, pattern } = rule
+      const { id } = rule
+      const pattern = abbreviateText(rule.pattern)
       const { index, ruleCount } = locateRule(rule)
       if (index < 0) return
 

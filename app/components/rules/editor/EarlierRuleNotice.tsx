@@ -7,6 +7,7 @@ import { useEarlierMatch } from '../../../hooks/rules/useEarlierMatch'
 import { useIdentities } from '../../../hooks/useIdentities'
 import { Notice } from '../../notices/Notice'
 import { Text } from '../../texts/Text'
+import { abbreviateText } from '../abbreviateText'
 
 interface EarlierRuleNoticeProps {
   /** Undefined for a new rule. */
@@ -28,7 +29,7 @@ export function EarlierRuleNotice({ ruleId, pattern, target }: EarlierRuleNotice
       title={t('ruleEditor.test.earlierRuleTitle')}
       message={t('ruleEditor.test.earlierRule', {
         matchType: t(`common.matchTypes.${rule.matchType}`),
-        pattern: rule.pattern,
+        pattern: abbreviateText(rule.pattern),
         identityName: getOption(rule.identityId).name,
       })}>
       <Text variant="caption" color="warning">

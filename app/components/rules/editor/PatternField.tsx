@@ -8,6 +8,7 @@ import { isIpAddress } from '../../../../core/rules/patterns/validateHost'
 import type { TypedPattern } from '../../../../core/rules/rule'
 import { TextField } from '../../inputs/TextField'
 import { Notice } from '../../notices/Notice'
+import { abbreviateText } from '../abbreviateText'
 
 interface PatternFieldProps {
   /** As typed. */
@@ -24,8 +25,9 @@ export function PatternField({ value, normalized, onChange, ...inputProps }: Pat
   const { t } = useTranslation()
   const { matchType } = value
   const { pattern, suggestedPrefix }: Partial<NormalizedPattern> = normalized.ok ? normalized.value : {}
+  const coverage = matchType === 'domain' && pattern && isIpAddress(pattern) ? 'ipAddress' : matchType
   const hint = pattern
-    ? t(`ruleEditor.coverage.${matchType === 'domain' && isIpAddress(pattern) ? 'ipAddress' : matchType}`, { pattern })
+    ? t(`ruleEditor.coverage.${coverage}`, { pattern: abbreviateText(pattern) })
     : t(`ruleEditor.instructions.${matchType}`)
 
   return (
@@ -44,7 +46,7 @@ export function PatternField({ value, normalized, onChange, ...inputProps }: Pat
         <Notice
           tone="info"
           title={t('ruleEditor.prefixOffer.title')}
-          message={t('ruleEditor.prefixOffer.message', { prefix: suggestedPrefix })}
+          message={t('ruleEditor.prefixOffer.message', { prefix: abbreviateText(suggestedPrefix) })}
           action={{
             label: t('ruleEditor.prefixOffer.accept'),
             onPress: () => onChange({ matchType: 'prefix', pattern: suggestedPrefix }),

@@ -10,6 +10,7 @@ import { SPACING } from '../../../theme'
 import { Icon } from '../../icons/Icon'
 import { TextField } from '../../inputs/TextField'
 import { Notice } from '../../notices/Notice'
+import { abbreviateText } from '../abbreviateText'
 
 import { EarlierRuleNotice } from './EarlierRuleNotice'
 
@@ -32,7 +33,7 @@ export function TestUrlField({ ruleId, pattern, isRuleEnabled }: TestUrlFieldPro
   function getHint(): string | undefined {
     if (!target) return undefined
     if (!pattern) return t('ruleEditor.test.needsPattern')
-    return target.url === text ? undefined : t('ruleEditor.test.testedAs', { url: target.url })
+    return target.url === text ? undefined : t('ruleEditor.test.testedAs', { url: abbreviateText(target.url) })
   }
 
   return (

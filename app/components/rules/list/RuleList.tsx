@@ -5,9 +5,9 @@ import { GestureDetector } from 'react-native-gesture-handler'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import type { Rule } from '../../../../core/rules/rule'
+import { useActionsSheet } from '../../../hooks/rules/useActionsSheet'
 import { useRuleActions } from '../../../hooks/rules/useRuleActions'
 import { useRuleDrag } from '../../../hooks/rules/useRuleDrag'
-import { type RulePosition, useRuleLocator } from '../../../hooks/rules/useRuleLocator'
 import { useScrollToAddedRule } from '../../../hooks/rules/useScrollToAddedRule'
 import { useUnappliedPredicate } from '../../../hooks/rules/useUnappliedPredicate'
 import { useIdentities } from '../../../hooks/useIdentities'
@@ -22,8 +22,6 @@ import { SwipeableRuleRow } from './SwipeableRuleRow'
 
 /** Lets the last row scroll clear of a toast. */
 const TOAST_CLEARANCE = 88
-
-const ignorePress = (): void => {}
 
 interface RuleListProps extends Pick<RuleRowProps, 'onEdit'> {
   rules: readonly Rule[]
@@ -40,20 +38,16 @@ export function RuleList({ rules, query, isDraggable, onEdit }: RuleListProps): 
   const [list, setList] = useState<FlashListRef<Rule> | null>(null)
   const { gesture, drag, pointerY } = useRuleDrag(list, isDraggable)
   const activeDrag = drag?.isDropped ? null : drag
-  const [sheet, setSheet] = useState<(RulePosition & { isVisible: boolean }) | null>(null)
+  const { sheetProps, showSheet: onShowActions } = useActionsSheet(drag !== null)
   const setRuleEnabled = useAppStore(state => state.setRuleEnabled)
-  const locateRule = useRuleLocator()
   const onAction = useRuleActions()
   const onToggle = useCallback(({ id, enabled }: Rule) => void setRuleEnabled(id, !enabled), [setRuleEnabled])
-  const showActions = useCallback((rule: Rule) => setSheet({ ...locateRule(rule), isVisible: true }), [locateRule])
 
   useScrollToAddedRule(list)
   useLayoutEffect(() => list?.scrollToTop({ animated: false }), [list, query])
 
   function getRowProps(rule: Rule): RuleRowProps {
     const identityName = getOption(rule.identityId).name
-    // Releasing the mouse button after a drag also presses the handle.
-    const onShowActions = rule.id === drag?.rule.id ? ignorePress : showActions
     return {
       rule,
       identityName,
@@ -97,9 +91,7 @@ export function RuleList({ rules, query, isDraggable, onEdit }: RuleListProps): 
           )}
         </View>
       </GestureDetector>
-      {sheet && (
-        <RuleActionsSheet {...sheet} onAction={onAction} onClose={() => setSheet({ ...sheet, isVisible: false })} />
-      )}
+      {sheetProps && <RuleActionsSheet {...sheetProps} onAction={onAction} />}
     </>
   )
 }

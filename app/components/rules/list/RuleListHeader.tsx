@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { formatUnappliedRules } from '../../../../core/strings'
 import { useAnnouncement } from '../../../hooks/useAnnouncement'
+import { useIsWideWindow } from '../../../hooks/useIsWideWindow'
 import { useRuleCounter } from '../../../hooks/useRuleCounter'
 import { useAppStore } from '../../../store/useAppStore'
 import { SPACING } from '../../../theme'
@@ -21,6 +22,7 @@ interface RuleListHeaderProps {
 
 export function RuleListHeader({ query, resultCount, onChangeQuery }: RuleListHeaderProps): ReactElement {
   const { t } = useTranslation()
+  const isWideWindow = useIsWideWindow()
   const ruleCounter = useRuleCounter()
   const count = useAppStore(state => state.rules.length)
   const unappliedRuleCount = useAppStore(state => state.extension.unappliedRuleCount)
@@ -33,7 +35,7 @@ export function RuleListHeader({ query, resultCount, onChangeQuery }: RuleListHe
       keyboardShouldPersistTaps="handled"
       scrollsToTop={false}
       style={styles.header}
-      contentContainerStyle={styles.content}>
+      contentContainerStyle={[styles.content, !isWideWindow && styles.inset]}>
       <TextField
         label={t('rules.search.label')}
         isLabelHidden
@@ -68,6 +70,7 @@ export function RuleListHeader({ query, resultCount, onChangeQuery }: RuleListHe
 const styles = StyleSheet.create({
   // With large text or in a short window, the header scrolls instead of displacing the list.
   header: { flexGrow: 0, flexShrink: 0, maxHeight: '50%' },
-  content: { gap: SPACING.md, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
+  content: { gap: SPACING.md, paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
+  inset: { paddingHorizontal: SPACING.gutter },
   captions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.md },
 })

@@ -69,5 +69,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.gutter, backgroundColor: colors.surface },
   control: { alignSelf: 'stretch', outlineOffset: -2 },
   handle: { width: HANDLE_WIDTH },
-  summary: { flex: 1, alignItems: 'stretch', paddingVertical: 10, marginRight: SPACING.sm },
+  summary: {
+    flex: 1,
+    alignItems: 'stretch',
+    paddingVertical: 10,
+    paddingHorizontal: SPACING.xs,
+    marginRight: SPACING.xs,
+  },
 }))

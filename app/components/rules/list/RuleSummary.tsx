@@ -9,7 +9,6 @@ import { MatchTypeBadge } from '../../texts/MatchTypeBadge'
 import { Text } from '../../texts/Text'
 
 const PATTERN_LINE_COUNT = 2
-const ZERO_WIDTH_SPACE = '\u200b'
 
 export interface RuleSummaryProps {
   rule: Rule
@@ -18,23 +17,17 @@ export interface RuleSummaryProps {
   isUnapplied?: boolean
 }
 
-/** A regex has no words, so wrapping it only at hyphens and slashes would leave lines half empty. */
-function allowLineBreaks(text: string): string {
-  return [...text].join(ZERO_WIDTH_SPACE)
-}
-
 export function RuleSummary({ rule, identityName, isUnapplied }: RuleSummaryProps): ReactElement {
   const { t } = useTranslation()
   const { fontScale } = useWindowDimensions()
-  const isRegex = rule.matchType === 'regex'
   return (
     <View style={styles.summary}>
       <Text
-        variant={isRegex ? 'code' : 'bodyStrong'}
+        variant={rule.matchType === 'regex' ? 'code' : 'bodyStrong'}
         color={rule.enabled ? 'text' : 'textMuted'}
         // Larger text gets more lines, so that it shows as much of a long pattern.
         numberOfLines={Math.round(PATTERN_LINE_COUNT * Math.max(1, fontScale))}>
-        {isRegex ? allowLineBreaks(rule.pattern) : rule.pattern}
+        {rule.pattern}
       </Text>
       <View style={styles.details}>
         <MatchTypeBadge matchType={rule.matchType} />
