@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test'
 
+import { readReceivedIdentity } from '../../support/readReceivedIdentity'
 import { test as deviceTest, expect } from '../fixtures'
 
 import { type AppServer, type OpenAppOptions, startAppServer } from './startAppServer'
@@ -10,6 +11,8 @@ interface AppFixtures {
   appServer: AppServer
   /** Opens the app in the browser of `device`. An uncaught exception in any of its tabs fails the test. */
   openApp(options?: OpenAppOptions): Promise<Page>
+  /** Visits the test site in another tab until its server and its first script both receive `userAgent`. */
+  expectSiteIdentity(host: string, userAgent: string, urlPath?: string): Promise<void>
 }
 
 export const test = deviceTest.extend<AppFixtures>({
@@ -23,5 +26,16 @@ export const test = deviceTest.extend<AppFixtures>({
     device.context.on('weberror', webError => errors.push(webError.error()))
     await provide(options => appServer.openApp(device.context, { deviceId: device.deviceId, ...options }))
     expect(errors).toEqual([])
+  },
+  expectSiteIdentity: async ({ server, device }, provide) => {
+    await provide(async (host, userAgent, urlPath) => {
+      const page = await device.context.newPage()
+      // The app cannot notify the extension, which reads the container after a tab switch or a navigation.
+      await expect(async () => {
+        await page.goto(server.getSiteUrl(host, urlPath))
+        expect(await readReceivedIdentity(page)).toEqual({ header: userAgent, firstScript: userAgent })
+      }).toPass({ timeout: 15_000 })
+      await page.close()
+    })
   },
 })
