@@ -25,18 +25,18 @@ export function enforceDesktopViewport(): () => void {
   const addedMeta = Object.assign(document.createElement('meta'), { name: 'viewport', content: DESKTOP_VIEWPORT })
   let rewriteCount = 0
 
-  function reserveRewrite(): boolean {
-    if (rewriteCount === 0) setTimeout(() => (rewriteCount = 0))
-    return ++rewriteCount <= MAX_REWRITES_PER_TASK
-  }
-
   function rewriteViewport(): void {
     const viewportMetas = [...metaElements].filter(meta => meta.name.toLowerCase() === 'viewport')
     const differingMetas = viewportMetas.filter(meta => meta.content !== DESKTOP_VIEWPORT)
     // Without a tag, a phone uses a 980 px viewport. The head is complete once the body exists.
     const isTagMissing = viewportMetas.length === 0 && document.body !== null
-    if ((differingMetas.length === 0 && !isTagMissing) || !reserveRewrite()) return
-    if (isTagMissing) document.head?.append(addedMeta)
+    if ((differingMetas.length === 0 && !isTagMissing) || rewriteCount === MAX_REWRITES_PER_TASK) return
+    if (rewriteCount++ === 0) setTimeout(() => (rewriteCount = 0))
+    // The engine obeys the tag that changed last, so a separate tag overrides one that the page keeps restoring.
+    if (isTagMissing || rewriteCount === MAX_REWRITES_PER_TASK) {
+      document.head?.append(addedMeta)
+      return
+    }
     for (const meta of differingMetas) {
       originalContents.set(meta, meta.content)
       meta.content = DESKTOP_VIEWPORT

@@ -1,5 +1,5 @@
 import { toPageIdentity } from '../../../core/identities/pageIdentity'
-import { type MatchTarget, toMatchTarget } from '../../../core/rules/matcher'
+import { findFirstMatch, type MatchTarget, toMatchTarget } from '../../../core/rules/matcher'
 import { type Policy, resolveIdentity } from '../../../core/rules/policy'
 import type { BrowserApi } from '../../browserApi'
 import type { FrameResolution } from '../../content/resolverProtocol'
@@ -34,8 +34,10 @@ export async function resolveFrame(
   policy: Policy,
   frame: FrameLocation,
 ): Promise<ResolvedFrame | null> {
-  const ancestorTargets = (await listAncestorUrls(browser, frame)).map(toMatchTarget)
-  const target = INHERITING_URL.test(frame.url) ? ancestorTargets.find(Boolean) : toMatchTarget(frame.url)
+  const ownTarget = toMatchTarget(frame.url)
+  const hasOwnRule = ownTarget && findFirstMatch(policy.rules, ownTarget)
+  const ancestorTargets = hasOwnRule ? [] : (await listAncestorUrls(browser, frame)).map(toMatchTarget)
+  const target = INHERITING_URL.test(frame.url) ? ancestorTargets.find(Boolean) : ownTarget
   if (!target) return null
   const identity = resolveIdentity(policy, target, ancestorTargets.at(-1))
   return { target, identity: identity && toPageIdentity(identity) }

@@ -61,7 +61,7 @@ phoneTest.describe('on a phone', () => {
     expect(await readLayout(page)).toEqual(DESKTOP_LAYOUT)
   })
 
-  phoneTest('a page that restores its meta tag finishes loading', async ({ server, page }) => {
+  phoneTest('a page that restores its meta tag finishes loading with the desktop layout', async ({ server, page }) => {
     const restoringScript = `<script>
       const meta = document.querySelector('meta')
       window.restoreCount = 0
@@ -78,5 +78,6 @@ phoneTest.describe('on a phone', () => {
     const restoreCount = await page.evaluate<number>('restoreCount')
     expect(restoreCount).toBeGreaterThan(1)
     expect(restoreCount).toBeLessThan(100)
+    expect(await readLayout(page)).toEqual(DESKTOP_LAYOUT)
   })
 })
