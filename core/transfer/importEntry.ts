@@ -40,7 +40,7 @@ export const FlagSchema = v.pipe(
 
 export const EntryMetadataSchema = v.object({
   id: v.fallback(v.nullish(KeywordSchema), null),
-  createdAt: v.fallback(v.nullish(DateTimeSchema), null),
+  createdAt: v.fallback(v.nullish(v.union([TimestampSchema, DateTimeSchema])), null),
   deleted: v.nullish(FlagSchema),
 })
 

@@ -60,7 +60,7 @@ export function createRuleImporter(
 
     usedPatternKeys.add(patternKey)
     order += ORDER_STEP
-    const metadata = createRecordMetadata(fields.value, usedIds, context)
-    return createSuccess({ ...metadata, pattern, matchType, identityId, enabled, order })
+    const { id, createdAt, updatedAt, deleted } = createRecordMetadata(fields.value, usedIds, context)
+    return createSuccess({ id, pattern, matchType, identityId, enabled, order, createdAt, updatedAt, deleted })
   }
 }

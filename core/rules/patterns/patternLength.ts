@@ -2,7 +2,7 @@ import type { ValidationError } from '../../result'
 import { formatCount } from '../../strings'
 import { MAX_PATTERN_LENGTH, type TypedPattern } from '../rule'
 
-export const MAX_REGEX_LENGTH = 500
+const MAX_REGEX_LENGTH = 500
 
 export function validatePatternLength({ matchType, pattern }: TypedPattern): ValidationError | null {
   if (!pattern) return { message: 'Enter a pattern.' }

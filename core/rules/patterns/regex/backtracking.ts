@@ -18,14 +18,16 @@ const MERGE_COSTS = {
 const MAX_PATTERN_COST = 10
 /** Admits the common `(\d{1,3}\.?){4}`, which is ambiguous but has few paths. */
 const MAX_UNCHECKED_GROUP_PATHS = 2000
+const REPEATED_SUBDOMAIN = /\\\.\)[*+]$/
 
 /** Pages test the original pattern with a backtracking engine. Throws if that can take exponential time. */
 export function assertBoundedBacktracking(pattern: Sequence): void {
   for (const node of listNodes(pattern)) {
     if (node.type !== 'group' || !hasManyPaths(node)) continue
     if (exceedsMergeCost([{ ...node, min: 0 }], 0)) {
+      const hint = REPEATED_SUBDOMAIN.test(node.source) ? ' For subdomains, write ([^./]+\\.)* instead.' : ''
       throw new RegexError(
-        'This repeated part can match the same text in several ways, which could freeze pages.',
+        `This repeated part can match the same text in several ways, which could freeze pages.${hint}`,
         node.source,
       )
     }

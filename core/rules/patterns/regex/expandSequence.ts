@@ -14,6 +14,9 @@ import {
 const MAX_FILTERS_PER_RULE = 32
 const MAX_UNROLLED_LENGTH = 600
 
+/** Groups such as `(www\.)?` and `\d+` recur across rules, and expanding them dominates the cost of a rewrite. */
+const variantsByGroupSource = new Map<string, Sequence[]>()
+
 /**
  * Expands alternation and counted repetition. The union of the returned sequences matches the same URLs as
  * `sequence`, and each of their groups has one alternative and the quantifier `?`, `*` or `+`.
@@ -59,10 +62,17 @@ function measureUnrolledLength(sequence: Sequence): number {
 function expandNodes(sequence: Sequence): Sequence[] {
   let variants: RegexNode[][] = [[]]
   for (const node of sequence) {
-    if (node.type === 'group') variants = appendVariants(variants, expandGroup(node), node)
+    if (node.type === 'group') variants = appendVariants(variants, getGroupVariants(node), node)
     else if (node.type === 'character' && !node.characters) return []
     else for (const variant of variants) variant.push(node)
   }
+  return variants
+}
+
+function getGroupVariants(group: GroupNode): Sequence[] {
+  if (group.min === 1 && group.max === 1) return expandGroup(group)
+  const variants = variantsByGroupSource.get(group.source) ?? expandGroup(group)
+  variantsByGroupSource.set(group.source, variants)
   return variants
 }
 
