@@ -20,7 +20,7 @@ export const FONT_FAMILIES = {
   regular: 'Inter_400Regular',
   semiBold: 'Inter_600SemiBold',
   bold: 'Inter_700Bold',
-  monospace: 'JetBrainsMono_400Regular',
+  monospace: 'JetBrainsMono_NoLigatures',
 } as const
 
 export const TEXT_STYLES = {
@@ -34,14 +34,15 @@ export const TEXT_STYLES = {
   caption: { fontFamily: FONT_FAMILIES.regular, fontSize: 14, lineHeight: 20 },
   footnote: { fontFamily: FONT_FAMILIES.regular, fontSize: 12, lineHeight: 16 },
   badge: { fontFamily: FONT_FAMILIES.bold, fontSize: 11, lineHeight: 16, letterSpacing: 0.4 },
-  code: { fontFamily: FONT_FAMILIES.monospace, fontSize: 14, lineHeight: 22, fontVariant: ['no-contextual'] },
+  code: { fontFamily: FONT_FAMILIES.monospace, fontSize: 14, lineHeight: 22 },
 } satisfies Record<string, TextStyle>
 
 const SCHEME_INDEPENDENT_COLORS = {
   backdrop: 'rgba(0, 0, 0, 0.55)',
   shadow: 'rgba(0, 0, 0, 0.18)',
   switchThumb: '#FFFFFF',
-  systemSwitch: '#34C759',
+  systemRed: '#FF5F57',
+  systemGreen: '#34C759',
 }
 
 export interface Theme {

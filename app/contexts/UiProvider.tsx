@@ -2,7 +2,6 @@ import MaterialIcons from '@expo/vector-icons/MaterialIcons'
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular'
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold'
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold'
-import { JetBrainsMono_400Regular } from '@expo-google-fonts/jetbrains-mono/400Regular'
 import { useFonts } from 'expo-font'
 import { preventAutoHideAsync } from 'expo-splash-screen'
 import { StatusBar } from 'expo-status-bar'
@@ -11,6 +10,7 @@ import { I18nextProvider } from 'react-i18next'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 
+import jetBrainsMono from '../assets/fonts/JetBrainsMono-NoLigatures.ttf'
 import { createThemedStyles } from '../hooks/useTheme'
 import { i18n } from '../localization/i18n'
 import { FONT_FAMILIES } from '../theme'
@@ -20,7 +20,7 @@ const FONT_SOURCES = {
   [FONT_FAMILIES.regular]: Inter_400Regular,
   [FONT_FAMILIES.semiBold]: Inter_600SemiBold,
   [FONT_FAMILIES.bold]: Inter_700Bold,
-  [FONT_FAMILIES.monospace]: JetBrainsMono_400Regular,
+  [FONT_FAMILIES.monospace]: jetBrainsMono,
 }
 
 // The navigator or an error screen hides the splash screen once it has rendered.

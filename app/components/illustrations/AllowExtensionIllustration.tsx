@@ -27,11 +27,11 @@ export function AllowExtensionIllustration({ deviceKind }: IllustrationProps): R
     <DeviceFrame deviceKind="mac">
       <SafariSettingsWindow x={27} y={45} width={306} height={219} />
       <Box x={127} y={111} width={1} height={153} fill="border" />
-      <Label text={t('installed')} x={38} y={125} size={10} color="textMuted" />
+      <Label text={t('installed')} x={42} y={123} size={10} color="textMuted" />
       <Box x={40} y={145} width={14} height={14} radius={4} fill="primary" />
       <Glyph name="check" x={47} y={152} size={12} color="onPrimary" />
       <Label text={PRODUCT_NAME} x={60} y={152} size={11} isBold />
-      <Highlight x={33} y={137} width={88} height={30} />
+      <Highlight x={33} y={137} width={88} height={30} pressNumber={1} />
       <AppMark x={138} y={121} size={32} />
       <Label text={PRODUCT_NAME} x={178} y={130} isBold />
       <Box x={178} y={143} width={124} height={6} fill="border" />
@@ -40,7 +40,7 @@ export function AllowExtensionIllustration({ deviceKind }: IllustrationProps): R
       <Label text={t('editWebsites')} x={184} y={203} size={10} color="textMuted" anchor="middle" />
       <Box {...ALLOW_BUTTON} fill="background" />
       <Label text={t('allowEveryWebsite')} x={230} y={238} size={10.5} anchor="middle" isBold />
-      <Highlight {...ALLOW_BUTTON} />
+      <Highlight {...ALLOW_BUTTON} pressNumber={2} />
     </DeviceFrame>
   )
 }

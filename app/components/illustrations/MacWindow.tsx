@@ -4,7 +4,7 @@ import { G } from 'react-native-svg'
 
 import { type Bounds, Box, Glyph, Highlight, Label, Panel, type Point } from './shapes'
 
-const WINDOW_BUTTON_COLORS = ['error', 'accent', 'systemSwitch'] as const
+const WINDOW_BUTTON_COLORS = ['systemRed', 'accent', 'systemGreen'] as const
 const TAB_WIDTH = 60
 const SETTINGS_TABS = [
   { name: 'general', glyph: 'sliders' },
@@ -53,7 +53,7 @@ export function SafariSettingsWindow({
               anchor="middle"
               isBold={isSelected}
             />
-            {isSelected && tabPressNumber && <Highlight {...tab} />}
+            {isSelected && tabPressNumber !== undefined && <Highlight {...tab} pressNumber={tabPressNumber} />}
           </G>
         )
       })}

@@ -89,7 +89,7 @@ export function SettingsRow({ y, text, isOn, value, isHighlighted }: SettingsRow
             width={35}
             height={20}
             radius={10}
-            fill={isOn ? 'systemSwitch' : 'inactiveControl'}
+            fill={isOn ? 'systemGreen' : 'inactiveControl'}
           />
           <Box x={isOn ? 169 : 154} y={centerY - 8} width={16} height={16} fill="switchThumb" />
         </G>

@@ -15,7 +15,7 @@ const POPUP_COLUMN_GLYPHS = ['desktop', 'phone', 'laptop', 'tablet'] as const
 const POPUP_ROW_COUNT = 3
 const LAYOUTS = {
   iphone: { button: { x: 110, y: 239 }, menu: { x: 88, y: 154 }, popup: { x: 88, y: 20 } },
-  ipad: { button: { x: 223, y: 46 }, menu: { x: 176, y: 84 }, popup: { x: 24, y: 152 } },
+  ipad: { button: { x: 223, y: 46 }, menu: { x: 172, y: 81 }, popup: { x: 58, y: 158 } },
   mac: { button: { x: 101, y: 44 }, menu: null, popup: { x: 44, y: 92 } },
 }
 

@@ -1,6 +1,0 @@
-declare module '*.png' {
-  import type { ImageRequireSource } from 'react-native'
-
-  const source: ImageRequireSource
-  export default source
-}
