@@ -16,5 +16,5 @@ export function resetData(data: LocalData, scope: ResetScope, nowMs: number): Lo
   const tombstones = listRecords(data)
     .filter(record => !record.deleted)
     .map(record => applyUserEdit(record, { deleted: true }, nowMs))
-  return { ...mergeIncomingRecords(data, tombstones), resetAt, settings }
+  return { ...mergeIncomingRecords(data, tombstones), resetAt, settings, hasPendingReset: true }
 }

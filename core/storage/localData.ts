@@ -11,6 +11,8 @@ export interface LocalData extends RecordSet {
   purgeLog: PurgeLog
   settings: Settings
   pendingChanges: PendingChanges
+  /** True from a reset of all devices until a pull has found the records that this device did not have. */
+  hasPendingReset: boolean
   lastServerToken: string | null
   /** The only iCloud account that may receive this data. Null before the first sync. */
   accountId: string | null
@@ -24,6 +26,7 @@ export const INITIAL_LOCAL_DATA: LocalData = {
   purgeLog: {},
   settings: INITIAL_SETTINGS,
   pendingChanges: new Map(),
+  hasPendingReset: false,
   lastServerToken: null,
   accountId: null,
   syncStopReason: null,

@@ -29,6 +29,7 @@ const DataEnvelopeSchema = v.object({
   ...SnapshotEnvelopeSchema.entries,
   ...CheckpointSchema.entries,
   pendingChanges: v.array(PendingChangeSchema),
+  hasPendingReset: v.optional(v.boolean(), false),
 })
 
 export interface LocalRead {

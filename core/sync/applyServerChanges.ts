@@ -10,12 +10,24 @@ import type { PullResult, PushResult } from './syncTransport'
 
 export function applyPullResult(data: LocalData, pull: PullResult): LocalData {
   // Purged rules are removed first, because one of them could otherwise supersede a pulled rule as its duplicate.
-  return { ...mergeServerRecords(reconcileAbsentRecords(data, pull), pull.records), lastServerToken: pull.token }
+  const merged = mergeServerRecords(completeReset(reconcileAbsentRecords(data, pull), pull), pull.records)
+  return { ...merged, lastServerToken: pull.token }
 }
 
 export function applyPushResult(data: LocalData, { serverRecords, purgedKeys }: PushResult): LocalData {
   const completedKeys = purgedKeys.filter(key => data.pendingChanges.get(key)?.op === 'purge')
   return mergeServerRecords({ ...data, pendingChanges: dequeueKeys(data.pendingChanges, completedKeys) }, serverRecords)
+}
+
+/** Extends a reset of all devices to the earlier records that this device had not pulled yet. */
+function completeReset(data: LocalData, pull: PullResult): LocalData {
+  const { hasPendingReset, resetAt } = data
+  if (!hasPendingReset || resetAt === null) return data
+  const liveKeys = new Set(listRecords(data).flatMap(record => (record.deleted ? [] : getRecordKey(record))))
+  const tombstones = pull.records
+    .filter(record => !record.deleted && record.updatedAt < resetAt && !liveKeys.has(getRecordKey(record)))
+    .map(record => ({ ...record, deleted: true, updatedAt: resetAt }))
+  return { ...mergeIncomingRecords(data, tombstones), hasPendingReset: pull.error !== null }
 }
 
 /** Afterwards, each of `serverRecords` is pending exactly when the local version is newer. */

@@ -7,9 +7,11 @@ import { deleteRule, moveRule, restoreRule, setRuleEnabled } from '../edits/rule
 import { setSyncEnabled } from '../edits/settingsEdits'
 import { CHECKPOINT_KEY } from '../storage/localStore'
 import { MAX_PURGE_LOG_SIZE } from '../storage/purgeLog'
+import { getRecordKey } from '../storage/recordKeys'
 import { DAY_MS, toTimestamp } from '../timestamps'
 
 import { PURGE_LOG_RECORD_NAME } from './cloudKitPurge'
+import { encodeRecord } from './cloudKitRecords'
 
 function runBeforeNextCall({ cloudKit }: MemoryDevice, method: keyof MemoryDevice['cloudKit'], action: () => unknown) {
   const call = cloudKit[method]
@@ -98,6 +100,22 @@ describe('another account', () => {
     expect(cloud.saveZone(DEFAULT_ACCOUNT_ID).records.size).toBe(2)
   })
 
+  test('receives no deleted pattern and no reset, and the first account still gets the delete', async () => {
+    const { appA, appB, cloud, clock } = await startSyncedDevices([buildRule()])
+    const otherRule = buildRule({ pattern: 'other.test' })
+    cloud.saveZone('other').saveRecord({ recordName: getRecordKey(otherRule), ...encodeRecord(otherRule) })
+    await appA.commitData(data => resetData(data, 'allDevices', clock.nowMs))
+    for (const accountId of ['other', DEFAULT_ACCOUNT_ID]) {
+      cloud.configureDevice('a', { accountId })
+      await appA.runSync()
+      await appA.updateData(data => setSyncEnabled(data, true))
+      await appA.runSync()
+    }
+    await appB.runSync()
+    expect([...cloud.saveZone('other').records.keys()]).toEqual([getRecordKey(otherRule)])
+    expect(listLivePatterns(appB.getData())).toEqual(['other.test'])
+  })
+
   test.each(['fetchZoneChanges', 'fetchRecords'] as const)('that signs in before %s receives nothing', async method => {
     const { appA, deviceA, cloud } = await startSyncedDevices(buildDomainRules(2))
     const otherZone = cloud.saveZone('other')
@@ -117,6 +135,14 @@ describe('a reset', () => {
     await appA.runSync()
     await appB.runSync()
     expect(appB.getData()).toMatchObject({ rules: [{ deleted: true }], identities: [{ deleted: true }] })
+  })
+
+  test('of all devices also deletes an earlier rule that had not been pulled, but not a later one', async () => {
+    const { appA, appB, deviceA, clock } = await startSyncedDevices()
+    await appA.commitData(data => resetData(data, 'allDevices', clock.nowMs))
+    await appB.addRecords([buildRule(), buildRule({ pattern: 'later.test', updatedAt: toTimestamp(clock.nowMs + 1) })])
+    for (const app of [appB, await deviceA.startApp(), appB]) await app.runSync()
+    expect(listLivePatterns(appB.getData())).toEqual(['later.test'])
   })
 
   test('of this device discards a pull in progress and leaves the server unchanged', async () => {

@@ -1,3 +1,4 @@
+import { removeRecords } from '../edits/purgeTombstones'
 import { updateSettings } from '../edits/settingsEdits'
 import type { AppReplica, DataTransform } from '../storage/appReplica'
 import type { LocalData } from '../storage/localData'
@@ -67,9 +68,15 @@ function selectOutgoingChanges(data: LocalData, nowMs: number): OutgoingChanges 
 
 /** Turns sync off and queues every record, for the upload that follows if the user turns it on again. */
 function stopSync(data: LocalData, syncStopReason: SyncStopReason): LocalData {
+  // Another account must not receive deleted patterns, so the tombstones are reduced to purge log entries.
+  const liveData = removeRecords(
+    data,
+    listRecords(data).filter(record => record.deleted),
+  )
   return {
-    ...updateSettings(data, { syncEnabled: false, lastSyncAt: null }),
-    pendingChanges: enqueueRecords(data.pendingChanges, listRecords(data)),
+    ...updateSettings(liveData, { syncEnabled: false, lastSyncAt: null }),
+    pendingChanges: enqueueRecords(liveData.pendingChanges, listRecords(liveData)),
+    hasPendingReset: false,
     lastServerToken: null,
     syncStopReason,
   }

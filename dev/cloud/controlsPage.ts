@@ -22,7 +22,7 @@ const { text, textMuted, border, primary, surface } = PALETTE.light
 const STYLES = `
   body { margin: 0; font: 16px/1.5 system-ui, sans-serif; color: ${text}; background: ${surface} }
   form { display: flex; flex-wrap: wrap; align-items: center; gap: 8px; padding: 10px 0; border-top: 1px solid ${border} }
-  strong { width: 140px }
+  strong { width: 160px }
   select, button { padding: 8px 12px; font: inherit; background: none; border: 2px solid ${border}; border-radius: 4px }
   button { color: ${primary}; border-color: ${primary}; cursor: pointer }
   p { margin: 4px 0 0; color: ${textMuted} }

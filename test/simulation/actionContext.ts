@@ -41,9 +41,9 @@ export async function trackEdit(
 ) {
   const { source, previous, changedRecords, targetId } = edit
   const writes = changedRecords.map(record => {
-    const isUserEdit = targetId === undefined || record.id === targetId
-    const baseRecord = isUserEdit ? undefined : listRecords(previous).find(({ id }) => id === record.id)
-    return history.addWrite({ record, deviceId: device.deviceId, source }, baseRecord)
+    const isAutomatic = targetId !== undefined && record.id !== targetId
+    const baseRecord = listRecords(previous).find(({ id }) => id === record.id)
+    return history.addWrite({ record, deviceId: device.deviceId, source }, baseRecord, isAutomatic)
   })
   const isSaved = await saveEdit()
   for (const write of writes) write.isConfirmed = isSaved

@@ -97,6 +97,7 @@ export const APP_ACTIONS = {
     const previous = replica.getData()
     const scope = previous.settings.syncEnabled && valueIndex % 2 === 0 ? 'allDevices' : 'thisDevice'
     const next = resetData(previous, scope, device.getTime())
+    if (scope === 'allDevices') history.resetTimes.push(next.resetAt!)
     const discardedWrites = history.writes.filter(
       ({ deviceId, source }) => deviceId === device.deviceId && (scope === 'thisDevice' || source === 'popup'),
     )

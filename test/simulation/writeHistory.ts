@@ -7,6 +7,8 @@ export interface Write {
   record: StoredRecord
   /** The `updatedAt` of the user's edit: the record's own, or that of the version that an automatic write extends. */
   editedAt: string
+  /** The `updatedAt` of the version that the user edited, or an empty string for a new record. */
+  baseUpdatedAt: string
   deviceId: string
   source: 'app' | 'popup'
   /** False for a write that failed or that a reset discarded. It may take effect, but does not have to. */
@@ -15,9 +17,17 @@ export interface Write {
 
 export type WriteHistory = ReturnType<typeof createWriteHistory>
 
+/** Two concurrent edits that are no further apart than the milliseconds added by automatic writes count as a tie. */
+function canSupersede(write: Write, other: Write) {
+  const isConcurrent = write.editedAt > other.baseUpdatedAt
+  return other.editedAt <= (isConcurrent ? write.record.updatedAt : write.editedAt)
+}
+
 /** The oracle. It derives the permitted outcomes from the edits alone, without calling the merge. */
 export function createWriteHistory() {
   const writes: Write[] = []
+  /** The time of each reset of all devices, which may delete any record that was last edited before it. */
+  const resetTimes: string[] = []
 
   /** A merge can add a suffix to an identity's name, so its version is recognized by its unique `uaString`. */
   function isVersionOf(write: Write, record: StoredRecord) {
@@ -27,12 +37,16 @@ export function createWriteHistory() {
     )
   }
 
-  /** `baseRecord` is given for an automatic write. */
-  function addWrite(fields: Pick<Write, 'record' | 'deviceId' | 'source'>, baseRecord?: StoredRecord) {
-    const editedAt = baseRecord
-      ? writes.findLast(write => isVersionOf(write, baseRecord))!.editedAt
-      : fields.record.updatedAt
-    const write = { ...fields, editedAt, isConfirmed: false }
+  function addWrite(
+    fields: Pick<Write, 'record' | 'deviceId' | 'source'>,
+    baseRecord?: StoredRecord,
+    isAutomatic = false,
+  ) {
+    const { editedAt, baseUpdatedAt } =
+      baseRecord && isAutomatic
+        ? writes.findLast(write => isVersionOf(write, baseRecord))!
+        : { editedAt: fields.record.updatedAt, baseUpdatedAt: baseRecord?.updatedAt ?? '' }
+    const write = { ...fields, editedAt, baseUpdatedAt, isConfirmed: false }
     writes.push(write)
     return write
   }
@@ -49,7 +63,7 @@ export function createWriteHistory() {
 
   function findViolation(recordWrites: Write[], liveRecord: StoredRecord | undefined) {
     const confirmedWrites = recordWrites.filter(write => write.isConfirmed)
-    const latestWrites = recordWrites.filter(write => confirmedWrites.every(other => other.editedAt <= write.editedAt))
+    const latestWrites = recordWrites.filter(write => confirmedWrites.every(other => canSupersede(write, other)))
     if (liveRecord) {
       if (latestWrites.some(write => isVersionOf(write, liveRecord))) return null
       return latestWrites.some(({ record }) => record.deleted) ? 'A deleted record returned' : 'A saved edit was lost'
@@ -59,7 +73,8 @@ export function createWriteHistory() {
       confirmedWrites.every(other => other.record.updatedAt <= record.updatedAt) &&
       hasNewerDuplicate(record)
     const isExplained = latestWrites.some(write => write.record.deleted || isLostToDuplicate(write))
-    return isExplained || confirmedWrites.length === 0 ? null : 'A saved record was lost'
+    const isReset = resetTimes.some(resetAt => confirmedWrites.every(write => write.editedAt <= resetAt))
+    return isExplained || isReset || confirmedWrites.length === 0 ? null : 'A saved record was lost'
   }
 
   /** Throws unless `liveRecords` is a permitted outcome of the writes. */
@@ -74,5 +89,5 @@ export function createWriteHistory() {
     }
   }
 
-  return { writes, addWrite, verifyOutcome }
+  return { writes, resetTimes, addWrite, verifyOutcome }
 }
