@@ -13,8 +13,11 @@ export const MAX_BATCH_SIZE = 200
 export async function pushChanges(session: CloudKitSession, changes: OutgoingChanges): Promise<PushResult> {
   const result: PushResult = { serverRecords: [], purgedKeys: [], error: null }
   try {
-    await processBatches(changes.records, result, records => saveBatch(session, records, result))
+    await processBatches(changes.records, result, async records => {
+      if (!changes.isCancelled?.()) await saveBatch(session, records, result)
+    })
     await processBatches(changes.purgeKeys, result, async keys => {
+      if (changes.isCancelled?.()) return
       await purgeBatch(session, keys, changes.nowMs)
       result.purgedKeys.push(...keys)
     })

@@ -11,6 +11,7 @@ import { getRecordKey } from '../storage/recordKeys'
 import { DAY_MS, toTimestamp } from '../timestamps'
 
 import { PURGE_LOG_RECORD_NAME } from './cloudKitPurge'
+import { MAX_BATCH_SIZE } from './cloudKitPush'
 import { encodeRecord } from './cloudKitRecords'
 
 function runBeforeNextCall({ cloudKit }: MemoryDevice, method: keyof MemoryDevice['cloudKit'], action: () => unknown) {
@@ -82,6 +83,14 @@ test('turning sync off keeps the data and makes no call, and turning it on merge
     await app.runSync()
     expect(listLivePatterns(app.getData())).toEqual(['site0.test', 'a.test', 'b.test'])
   }
+})
+
+test('turning sync off stops an upload after its current batch', async () => {
+  const { appA, deviceA, getZone } = await startSyncedDevices()
+  await appA.addRecords(buildDomainRules(2 * MAX_BATCH_SIZE))
+  runBeforeNextCall(deviceA, 'modifyRecords', () => appA.updateData(data => setSyncEnabled(data, false)))
+  await appA.runSync()
+  expect(getZone().records.size).toBe(MAX_BATCH_SIZE)
 })
 
 describe('another account', () => {

@@ -41,7 +41,7 @@ export async function runSyncCycle({ replica, transport, getTime }: SyncDependen
     const pull = await transport.pullChanges(lastServerToken)
     await updateData(data => applyPullResult({ ...data, accountId }, pull))
     if (!isCancelled() && replica.getData().pendingChanges.size > 0) {
-      const push = await transport.pushChanges(selectOutgoingChanges(replica.getData(), getTime()))
+      const push = await transport.pushChanges({ ...selectOutgoingChanges(replica.getData(), getTime()), isCancelled })
       await updateData(data => applyPushResult(data, push))
       if (push.error) return push.error
     }

@@ -44,6 +44,8 @@ export interface OutgoingChanges {
   /** Keys of the records to remove, provided that the server's version is a tombstone that has expired at `nowMs`. */
   purgeKeys: readonly string[]
   nowMs: number
+  /** Once this returns true, no further batch is sent. */
+  isCancelled?: () => boolean
 }
 
 export interface PushResult {
