@@ -13,7 +13,6 @@ import { createProfile, findChromium, getChromiumArguments, getExtensionId, REAL
 import { DEVICES_DIRECTORY, EXTENSION_DIRECTORY, PROFILE_DIRECTORY } from './directories'
 import { startDevServer } from './server/startDevServer'
 
-const SITE_URL = `http://example.test:${SITE_PORT}/`
 const EXPO_ENVIRONMENT = { BROWSER: 'none', EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1', EXPO_UNSTABLE_HEADLESS: '1' }
 const POLL_INTERVAL_MS = 250
 const childProcesses = new Set<ChildProcess>()
@@ -60,8 +59,10 @@ async function openBrowser(executablePath: string): Promise<void> {
     `--user-data-dir=${PROFILE_DIRECTORY}`,
     '--host-resolver-rules=MAP *.test 127.0.0.1',
     '--hide-crash-restore-bubble',
+    '--password-store=basic',
+    '--test-type',
   ]
-  spawnChild(executablePath, [...browserArguments, SITE_URL, APP_ORIGIN, SERVER_ORIGIN], 'ignore').on('exit', () =>
+  spawnChild(executablePath, [...browserArguments, 'about:blank'], 'ignore').on('exit', () =>
     console.log('Chromium has exited. The servers keep running.'),
   )
 }

@@ -13,7 +13,7 @@ export async function buildDevBackground(extensionDirectory: string, config: Dev
     ...BUNDLE_OPTIONS,
     entryPoints: ['dev/extension/main.ts'],
     outfile: path.join(extensionDirectory, 'background.js'),
-    sourcemap: config.reloadsOnRebuild,
+    sourcemap: config.isInteractive,
     define: { DEV_CONFIG: JSON.stringify({ ...config, buildId: randomUUID() }) },
   })
 }

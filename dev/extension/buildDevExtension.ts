@@ -12,7 +12,7 @@ async function buildDevExtension(): Promise<void> {
     serverOrigin: SERVER_ORIGIN,
     deviceId: PRIMARY_DEVICE_ID,
     quotas: CHROMIUM_QUOTAS,
-    reloadsOnRebuild: true,
+    isInteractive: true,
   })
 }
 

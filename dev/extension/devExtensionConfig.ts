@@ -4,5 +4,5 @@ export interface DevExtensionConfig {
   serverOrigin: string
   deviceId: string
   quotas: RuleQuotas
-  reloadsOnRebuild: boolean
+  isInteractive: boolean
 }

@@ -3,20 +3,13 @@ import { createHttpContainer } from '../httpContainer'
 
 import { createChromiumAdapter } from './chromiumAdapter'
 import type { DevExtensionConfig } from './devExtensionConfig'
+import { startInteractiveMode } from './interactiveMode'
 
 declare const DEV_CONFIG: DevExtensionConfig & { buildId: string }
 
-const { serverOrigin, deviceId, quotas, buildId } = DEV_CONFIG
+const { serverOrigin, deviceId, quotas, isInteractive, buildId } = DEV_CONFIG
 
-async function reloadIfRebuilt(): Promise<void> {
-  const source = await (await fetch(chrome.runtime.getURL('background.js'))).text()
-  if (!source.includes(buildId)) chrome.runtime.reload()
-}
-
-if (DEV_CONFIG.reloadsOnRebuild) {
-  chrome.windows.onFocusChanged.addListener(reloadIfRebuilt)
-  chrome.tabs.onUpdated.addListener(reloadIfRebuilt)
-}
+if (isInteractive) startInteractiveMode(buildId)
 
 startBackground({
   browser: createChromiumAdapter(chrome, quotas),

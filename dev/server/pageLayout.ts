@@ -13,6 +13,7 @@ const STYLES = `
   section { max-width: 760px; margin: 16px auto; padding: 16px; background: ${surface} }
   table { width: 100%; border-collapse: collapse }
   th, td { padding: 6px 12px 6px 0; text-align: left; vertical-align: top; border-top: 1px solid ${border} }
+  th { width: 10em }
   td { font: 14px/24px ui-monospace, monospace }
   h1, td { overflow-wrap: anywhere }
   a { color: ${primary} }

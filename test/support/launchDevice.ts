@@ -40,7 +40,7 @@ export async function launchDevice(server: TestServer, options: DeviceOptions = 
       serverOrigin: server.origin,
       deviceId,
       quotas,
-      reloadsOnRebuild: false,
+      isInteractive: false,
     })
   }
   const extensionId = getExtensionId(extensionDirectory)
