@@ -33,6 +33,7 @@ export const TEXT_STYLES = {
   label: { fontFamily: FONT_FAMILIES.bold, fontSize: 14, lineHeight: 20 },
   caption: { fontFamily: FONT_FAMILIES.regular, fontSize: 14, lineHeight: 20 },
   footnote: { fontFamily: FONT_FAMILIES.regular, fontSize: 12, lineHeight: 16 },
+  tile: { fontFamily: FONT_FAMILIES.regular, fontSize: 11, lineHeight: 16 },
   badge: { fontFamily: FONT_FAMILIES.bold, fontSize: 11, lineHeight: 16, letterSpacing: 0.4 },
   code: { fontFamily: FONT_FAMILIES.monospace, fontSize: 14, lineHeight: 22 },
 } satisfies Record<string, TextStyle>

@@ -15,17 +15,22 @@ export function usePager(pageWidth: number, initialIndex: number): Pager {
   const ref = useRef<ScrollView>(null)
   // The destination of a programmatic scroll. The offsets on the way there must not change the index.
   const targetIndexRef = useRef<number | null>(null)
+  const alignedWidthRef = useRef(0)
   const isMotionReduced = useReducedMotion()
   const [pageIndex, setPageIndex] = useState(initialIndex)
   const [scrollX] = useState(() => new Animated.Value(initialIndex * pageWidth))
+
+  function scrollToPage(index: number, animated: boolean): void {
+    targetIndexRef.current = index
+    ref.current?.scrollTo({ x: index * pageWidth, animated })
+  }
 
   return {
     pageIndex,
     scrollX,
     showPage(index) {
-      targetIndexRef.current = index
       setPageIndex(index)
-      ref.current?.scrollTo({ x: index * pageWidth, animated: !isMotionReduced })
+      scrollToPage(index, !isMotionReduced)
     },
     scrollViewProps: {
       ref,
@@ -34,12 +39,17 @@ export function usePager(pageWidth: number, initialIndex: number): Pager {
       bounces: false,
       showsHorizontalScrollIndicator: false,
       scrollEventThrottle: 16,
-      onContentSizeChange: () => ref.current?.scrollTo({ x: pageIndex * pageWidth, animated: false }),
+      onContentSizeChange() {
+        alignedWidthRef.current = pageWidth
+        scrollToPage(pageIndex, false)
+      },
       onScrollBeginDrag() {
         targetIndexRef.current = null
       },
-      onScroll({ nativeEvent: { contentOffset } }) {
+      onScroll({ nativeEvent: { contentOffset, layoutMeasurement } }) {
         scrollX.setValue(contentOffset.x)
+        // During a resize the offset still refers to the previous page width.
+        if (Math.abs(layoutMeasurement.width - alignedWidthRef.current) > 1) return
         const visibleIndex = Math.round(contentOffset.x / pageWidth)
         if (targetIndexRef.current === null) setPageIndex(visibleIndex)
         else if (targetIndexRef.current === visibleIndex) targetIndexRef.current = null

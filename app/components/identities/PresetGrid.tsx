@@ -13,7 +13,7 @@ import { Text } from '../texts/Text'
 import { SelectionMark } from './SelectionMark'
 
 const TILE_GAP = 4
-const MIN_TILE_WIDTH = 56
+const MIN_TILE_WIDTH = 52
 
 interface PresetGridProps {
   selectedId: string
@@ -61,7 +61,7 @@ function PresetTile({ preset, isSelected, onPress }: PresetTileProps): ReactElem
       onPress={onPress}
       style={[styles.tile, isSelected && styles.selectedTile]}>
       <Icon name={getIdentityIcon(preset)} color={isSelected ? 'onPrimary' : 'primary'} size={22} />
-      <Text variant="footnote" color={isSelected ? 'onPrimary' : 'text'}>
+      <Text variant="tile" color={isSelected ? 'onPrimary' : 'text'}>
         {PRESET_SYSTEMS.find(({ os }) => os === preset.os)?.name}
       </Text>
       {isSelected && <SelectionMark style={styles.mark} />}
@@ -76,7 +76,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   cell: { padding: TILE_GAP / 2 },
   tile: {
     gap: 2,
-    paddingHorizontal: 2,
+    paddingHorizontal: 1,
     paddingVertical: SPACING.sm,
     borderRadius: BORDER_RADIUS,
     borderWidth: 1,

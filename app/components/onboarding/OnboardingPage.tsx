@@ -1,6 +1,6 @@
 import type { ComponentType, ReactElement, ReactNode } from 'react'
 import { Trans, useTranslation } from 'react-i18next'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, Text as NativeText, View } from 'react-native'
 
 import { useServices } from '../../contexts/services'
 import { useAnnouncement } from '../../hooks/useAnnouncement'
@@ -66,7 +66,7 @@ export function OnboardingPage({ step, isCurrent, width, height, children }: Onb
             <Text variant="lead" isCentered>
               <Trans
                 i18nKey={`onboarding.steps.${step}.${deviceKind}`}
-                components={{ b: <Text variant="lead" style={styles.emphasis} /> }}
+                components={{ b: <NativeText style={styles.emphasis} /> }}
               />
             </Text>
             {children}

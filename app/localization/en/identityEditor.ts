@@ -2,7 +2,7 @@ export const identityEditor = {
   addTitle: 'New identity',
   editTitle: 'Edit identity',
   name: 'Name',
-  namePlaceholder: 'For example, Old Android',
+  namePlaceholder: 'e.g. Old Android',
   userAgent: 'User Agent string',
   userAgentPlaceholder: 'Mozilla/5.0 (…)',
   userAgentHint: 'Websites receive exactly this text.',
