@@ -4,9 +4,9 @@
  */
 export function keepCoveredScreenLayout(): void {
   const styleSheet = new CSSStyleSheet()
-  styleSheet.replaceSync(`[style*='display: none']:has(> [aria-hidden='true']) {
-    display: flex !important;
-    visibility: hidden;
-  }`)
+  styleSheet.replaceSync(`
+    [style*='display: none']:has(> [aria-hidden='true']) { display: flex !important }
+    [style*='display: none'] > [aria-hidden='true'] { visibility: hidden !important }
+  `)
   document.adoptedStyleSheets.push(styleSheet)
 }
