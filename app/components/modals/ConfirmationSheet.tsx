@@ -36,7 +36,7 @@ export function ConfirmationSheet(props: ConfirmationSheetProps): ReactElement {
   return (
     <ModalOverlay isVisible={isVisible} title={title} onClose={onCancel}>
       <View style={[styles.sheet, isWideWindow ? styles.dialog : { paddingBottom: insets.bottom }]}>
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <ScrollView alwaysBounceVertical={false} style={styles.scrollView} contentContainerStyle={styles.content}>
           <View style={styles.picture}>
             <IconCircle name={icon} tone="error" size="large" />
           </View>
@@ -61,6 +61,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   dialog: { alignSelf: 'center', width: 420, marginBottom: 'auto', borderRadius: SHEET_RADIUS },
+  scrollView: { flexGrow: 0 },
   content: { gap: SPACING.md, padding: SPACING.gutter },
   picture: { alignItems: 'center', marginTop: SPACING.sm },
   message: { marginTop: -SPACING.xs, marginBottom: SPACING.md },

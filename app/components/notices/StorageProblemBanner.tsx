@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet } from 'react-native'
 
 import type { StorageProblem } from '../../../core/storage/storageProblem'
+import { useIsWideWindow } from '../../hooks/useIsWideWindow'
 import { useAppStore } from '../../store/useAppStore'
 import { SPACING, type Tone } from '../../theme'
 import { Column } from '../layout/Column'
@@ -23,6 +24,7 @@ const PRESENTATIONS: Record<StorageProblem, { tone: Tone; control?: 'retry' | 'd
 export function StorageProblemBanner(): ReactElement | null {
   const { t } = useTranslation()
   const isFocused = useIsFocused()
+  const isWideWindow = useIsWideWindow()
   const problem = useAppStore(state => state.storageProblem)
   const retryStorage = useAppStore(state => state.retryStorage)
   const dismissStorageProblem = useAppStore(state => state.dismissStorageProblem)
@@ -31,7 +33,7 @@ export function StorageProblemBanner(): ReactElement | null {
   const { tone, control } = PRESENTATIONS[problem]
   return (
     <ScrollView alwaysBounceVertical={false} style={styles.banner}>
-      <Column style={styles.column}>
+      <Column style={[styles.column, !isWideWindow && styles.inset]}>
         <Notice
           tone={tone}
           title={t(`errors.storage.${problem}.title`)}
@@ -46,5 +48,6 @@ export function StorageProblemBanner(): ReactElement | null {
 
 const styles = StyleSheet.create({
   banner: { flexGrow: 0, flexShrink: 0, maxHeight: '40%' },
-  column: { paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.md },
+  column: { paddingVertical: SPACING.md },
+  inset: { paddingHorizontal: SPACING.gutter },
 })
