@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useLayoutEffect, useMemo, useState } from 'react'
+import { type ReactElement, useCallback, useDeferredValue, useLayoutEffect, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { Rule } from '../../core/rules/rule'
@@ -16,7 +16,9 @@ export function RulesScreen({ navigation }: ScreenProps<'Rules'>): ReactElement 
   const { t } = useTranslation()
   const rules = useAppStore(state => state.rules)
   const [query, setQuery] = useState('')
-  const matchingRules = useMemo(() => searchRules(rules, query), [query, rules])
+  // Typing does not wait for the rows to render.
+  const appliedQuery = useDeferredValue(query)
+  const matchingRules = useMemo(() => searchRules(rules, appliedQuery), [appliedQuery, rules])
   const isSearching = matchingRules !== rules
 
   const addRule = useCallback(() => {
@@ -49,13 +51,13 @@ export function RulesScreen({ navigation }: ScreenProps<'Rules'>): ReactElement 
     <ScreenContainer isScrollable={false}>
       <RuleListHeader query={query} resultCount={isSearching ? matchingRules.length : null} onChangeQuery={setQuery} />
       {matchingRules.length > 0 ? (
-        <RuleList rules={matchingRules} query={query} isDraggable={!isSearching} onEdit={editRule} />
+        <RuleList rules={matchingRules} query={appliedQuery} isDraggable={!isSearching} onEdit={editRule} />
       ) : (
         <ScreenContainer>
           <EmptyState
             icon="search"
             title={t('rules.search.emptyTitle')}
-            message={t('rules.search.emptyMessage', { query: abbreviateText(query.trim()) })}
+            message={t('rules.search.emptyMessage', { query: abbreviateText(appliedQuery.trim()) })}
             action={{ label: t('rules.search.showAll'), onPress: () => setQuery('') }}
           />
         </ScreenContainer>

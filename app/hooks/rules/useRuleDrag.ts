@@ -1,17 +1,16 @@
 import type { FlashListRef } from '@shopify/flash-list'
 import { useEffect, useMemo, useState } from 'react'
 import { Gesture, type PanGesture } from 'react-native-gesture-handler'
-import { ReduceMotion, type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated'
+import { type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 
 import type { Rule } from '../../../core/rules/rule'
-import { createDragController, type RuleDrag } from '../../components/rules/list/dragController'
+import { createDragController, DROP_DURATION_MS, type RuleDrag } from '../../components/rules/list/dragController'
 import { HANDLE_WIDTH } from '../../components/rules/list/RuleRow'
 import { useAppStore } from '../../store/useAppStore'
 
 /** Less than the scroll view's threshold, so that the drag activates first. */
 const ACTIVATION_DISTANCE = 4
-const DROP_ANIMATION = { duration: 120, reduceMotion: ReduceMotion.Never }
 
 interface RuleDragState {
   /** Attach to the list's container. A gesture on a row would end when its cell is recycled. */
@@ -35,12 +34,10 @@ export function useRuleDrag(list: FlashListRef<Rule> | null, isEnabled: boolean)
 
   const gesture = useMemo(() => {
     const startDrag = (y: number): void => controller?.startDrag(y)
-    const endDrag = (): void => controller?.endDrag()
 
     function dropRow(isCommitted: boolean): void {
       const finalPointerY = controller?.dropRow(isCommitted)
-      if (finalPointerY === undefined) return
-      pointerY.set(withTiming(finalPointerY, DROP_ANIMATION, isFinished => isFinished && scheduleOnRN(endDrag)))
+      if (finalPointerY !== undefined) pointerY.set(withTiming(finalPointerY, { duration: DROP_DURATION_MS }))
     }
 
     return Gesture.Pan()

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list'
-import { type ReactElement, useCallback, useLayoutEffect, useState } from 'react'
+import { memo, type ReactElement, useCallback, useLayoutEffect, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -22,6 +22,8 @@ import { SwipeableRuleRow } from './SwipeableRuleRow'
 
 /** Lets the last row scroll clear of a toast. */
 const TOAST_CLEARANCE = 88
+/** Rows within this distance of the viewport also render again for each search keystroke. */
+const DRAW_DISTANCE = 150
 
 interface RuleListProps extends Pick<RuleRowProps, 'onEdit'> {
   rules: readonly Rule[]
@@ -31,7 +33,7 @@ interface RuleListProps extends Pick<RuleRowProps, 'onEdit'> {
   isDraggable: boolean
 }
 
-export function RuleList({ rules, query, isDraggable, onEdit }: RuleListProps): ReactElement {
+export const RuleList = memo(function RuleList({ rules, query, isDraggable, onEdit }: RuleListProps): ReactElement {
   const paddingBottom = useSafeAreaInsets().bottom + TOAST_CLEARANCE
   const { getOption } = useIdentities()
   const isUnapplied = useUnappliedPredicate()
@@ -68,6 +70,7 @@ export function RuleList({ rules, query, isDraggable, onEdit }: RuleListProps): 
             ref={setList}
             testID="rule-list"
             data={activeDrag?.rules ?? rules}
+            drawDistance={DRAW_DISTANCE}
             keyExtractor={rule => rule.id}
             renderItem={({ item, index }) => (
               <RuleCell
@@ -94,7 +97,7 @@ export function RuleList({ rules, query, isDraggable, onEdit }: RuleListProps): 
       {sheetProps && <RuleActionsSheet {...sheetProps} onAction={onAction} />}
     </>
   )
-}
+})
 
 const styles = StyleSheet.create({
   container: { flex: 1 },

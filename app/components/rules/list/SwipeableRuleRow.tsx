@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useLayoutEffect, useRef } from 'react'
+import { memo, type ReactElement, useCallback, useLayoutEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable'
@@ -27,6 +27,15 @@ export const SwipeableRuleRow = memo(function SwipeableRuleRow(props: RuleRowPro
     isSwipingRef.current = false
   }, [rule.id])
 
+  // A changed callback makes Swipeable rebuild its gestures and worklets, which would slow every recycling.
+  const ruleRef = useRef(rule)
+  useLayoutEffect(() => {
+    ruleRef.current = rule
+  }, [rule])
+  const startSwipe = useCallback(() => (isSwipingRef.current = true), [])
+  const cancelSwipe = useCallback(() => (isSwipingRef.current = false), [])
+  const deleteRule = useCallback(() => onAction(ruleRef.current, 'delete'), [onAction])
+
   // A control moves with the pointer during a swipe, so releasing the mouse button also presses it.
   function pressUnlessSwiping(onPress: RuleRowProps['onEdit']): void {
     if (!isSwipingRef.current) onPress(rule)
@@ -41,9 +50,9 @@ export const SwipeableRuleRow = memo(function SwipeableRuleRow(props: RuleRowPro
       overshootRight={false}
       rightThreshold={DELETE_THRESHOLD}
       renderRightActions={renderDeleteIndicator}
-      onSwipeableOpenStartDrag={() => (isSwipingRef.current = true)}
-      onSwipeableClose={() => (isSwipingRef.current = false)}
-      onSwipeableOpen={() => onAction(rule, 'delete')}>
+      onSwipeableOpenStartDrag={startSwipe}
+      onSwipeableClose={cancelSwipe}
+      onSwipeableOpen={deleteRule}>
       <RuleRow
         {...props}
         onEdit={() => pressUnlessSwiping(onEdit)}
@@ -58,7 +67,7 @@ function renderDeleteIndicator(): ReactElement {
   return <DeleteIndicator />
 }
 
-function DeleteIndicator(): ReactElement {
+const DeleteIndicator = memo(function DeleteIndicator(): ReactElement {
   const { t } = useTranslation()
   const styles = useStyles()
   return (
@@ -69,7 +78,7 @@ function DeleteIndicator(): ReactElement {
       </Text>
     </View>
   )
-}
+})
 
 const useStyles = createThemedStyles(({ colors }) => ({
   indicator: {

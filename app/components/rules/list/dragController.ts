@@ -7,6 +7,8 @@ import { type DragRange, findRowIndex, findTargetIndex, getAutoscrollVelocity, g
 /** Limits the scroll distance after a slow frame. */
 const MAX_FRAME_DURATION_MS = 100
 
+export const DROP_DURATION_MS = 120
+
 export interface RuleDrag extends DragRange {
   rule: Rule
   /** The list's data when the drag started. Showing it until the drop keeps the indexes valid during a sync. */
@@ -30,7 +32,7 @@ interface DragControllerDependencies {
 interface DragController {
   /** Picks up the row at `startY` in the viewport, if there is one. */
   startDrag(startY: number): void
-  /** Returns the pointer position that aligns the row with its final index, or undefined without a drag. */
+  /** Ends the drag after `DROP_DURATION_MS`. Returns the pointer position that aligns the row with the gap. */
   dropRow(isCommitted: boolean): number | undefined
   endDrag(): void
 }
@@ -48,6 +50,7 @@ export function createDragController(dependencies: DragControllerDependencies): 
   const { list, getPointerY, onChange, onMove } = dependencies
   let drag: RuleDrag | null = null
   let frameId = 0
+  let dropTimeoutId: ReturnType<typeof setTimeout> | undefined
   // The list reports its offset a frame late, so autoscroll accumulates its own.
   let scrollOffset = 0
 
@@ -81,6 +84,7 @@ export function createDragController(dependencies: DragControllerDependencies): 
 
   function endDrag(): void {
     cancelAnimationFrame(frameId)
+    clearTimeout(dropTimeoutId)
     setDrag(null)
   }
 
@@ -114,6 +118,7 @@ export function createDragController(dependencies: DragControllerDependencies): 
       const finalPointerY = getGapTop(droppedDrag, list.getLayout) - scrollOffset + drag.grabOffset
       if (targetIndex !== drag.sourceIndex) onMove(drag.rule.id, targetIndex)
       setDrag(droppedDrag)
+      dropTimeoutId = setTimeout(endDrag, DROP_DURATION_MS)
       return finalPointerY
     },
     endDrag,
