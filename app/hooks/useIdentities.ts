@@ -9,7 +9,7 @@ import { DEFAULT_IDENTITY_ICON, getIdentityIcon, NO_CHANGE_ICON } from '../compo
 import { useAppStore } from '../store/useAppStore'
 
 /** How an identity id is displayed. */
-export interface IdentityOption {
+interface IdentityOption {
   id: string
   name: string
   icon: IconName

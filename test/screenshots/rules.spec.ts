@@ -44,5 +44,5 @@ testEachLayout('rules', async ({ openApp, captureScreen, writeStatus }) => {
 
   await getButton(app, 'Undo').click()
   await writeStatus({ unappliedRuleCount: 2 })
-  await captureScreen(app, 'rules-browser-limit', '2 rules not applied')
+  await captureScreen(app, 'rules-browser-limit', /^Not applied/)
 })

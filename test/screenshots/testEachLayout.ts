@@ -23,7 +23,7 @@ const LAYOUTS: Record<string, OpenAppOptions & { fontScale?: number }> = {
 /** Emulates Dynamic Type, which a browser lacks, by overriding the inline size of each text style. */
 function createFontScaleCss(fontScale: number) {
   const rules = Object.values(TEXT_STYLES).map(
-    ({ fontFamily, fontSize, lineHeight }) => `[style*="${fontFamily}"][style*="font-size: ${fontSize}px"] {
+    ({ fontFamily, fontSize, lineHeight }) => `[style*="${fontFamily}"][style*="font-size: ${fontSize}px"]:not(svg *) {
       font-size: calc(${fontSize}px * var(--font-scale, ${fontScale})) !important;
       line-height: calc(${lineHeight}px * var(--font-scale, ${fontScale})) !important;
     }`,

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react'
 import { type AccessibilityProps, Pressable, View } from 'react-native'
 
 import { createThemedStyles } from '../../hooks/useTheme'
-import { DISABLED_OPACITY, SPACING, type Tone, TONES } from '../../theme'
+import { SPACING, type Tone, TONES } from '../../theme'
 import { Icon, type IconName } from '../icons/Icon'
 import { IconCircle } from '../icons/IconCircle'
 import { Badge } from '../texts/Badge'
@@ -17,7 +17,6 @@ interface ListItemProps extends Pick<AccessibilityProps, 'role' | 'aria-checked'
   badge?: string
   /** Defaults to a chevron when `onPress` is given. */
   trailing?: ReactNode
-  isDisabled?: boolean
   onPress?(): void
 }
 
@@ -27,7 +26,6 @@ export function ListItem({
   title,
   subtitle,
   badge,
-  isDisabled,
   onPress,
   trailing = onPress && <Icon name="chevron-right" color="textMuted" />,
   ...accessibilityProps
@@ -58,9 +56,8 @@ export function ListItem({
       role="button"
       aria-label={[title, badge, subtitle].filter(Boolean).join(', ')}
       {...accessibilityProps}
-      disabled={isDisabled}
       onPress={() => onPress()}
-      style={({ pressed }) => [styles.item, pressed && styles.pressed, isDisabled && styles.disabled]}>
+      style={({ pressed }) => [styles.item, pressed && styles.pressed]}>
       {content}
     </Pressable>
   )
@@ -76,7 +73,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     outlineOffset: -2,
   },
   pressed: { backgroundColor: colors.border },
-  disabled: { opacity: DISABLED_OPACITY },
   texts: { flex: 1, gap: 1 },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   title: { maxWidth: '100%' },
