@@ -45,7 +45,7 @@ test('the fonts ship as assets', () => {
     .filter(name => /\.ttf$/.test(name))
   const metadata = JSON.parse(readFileSync(path.join(outputDirectory, 'metadata.json'), 'utf8'))
 
-  expect(fontNames).toEqual(expect.arrayContaining(['Inter_400Regular.ttf', 'JetBrainsMono_400Regular.ttf']))
+  expect(fontNames).toEqual(expect.arrayContaining(['Inter_400Regular.ttf', 'JetBrainsMono-NoLigatures.ttf']))
   expect(metadata.fileMetadata.ios.assets.filter(({ ext }) => ext === 'ttf')).toHaveLength(fontNames.length)
 })
 
