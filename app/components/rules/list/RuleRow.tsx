@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { type ReactElement, useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
@@ -30,7 +30,10 @@ export function RuleRow(props: RuleRowProps): ReactElement {
   const styles = useStyles()
   const isFirst = useAppStore(state => state.rules[0]?.id === id)
   const isLast = useAppStore(state => state.rules.at(-1)?.id === id)
-  const actions = listRuleActions(isFirst, isLast)
+  const actions = useMemo(
+    () => listRuleActions(isFirst, isLast).map(name => ({ name, label: t(`rules.actions.${name}`) })),
+    [isFirst, isLast, t],
+  )
   const label = t('rules.row.label', { pattern, matchType: t(`common.matchTypes.${rule.matchType}`), identityName })
 
   return (
@@ -45,10 +48,10 @@ export function RuleRow(props: RuleRowProps): ReactElement {
       <PressableOpacity
         aria-label={isUnapplied ? `${label}, ${t('rules.limit.mark')}` : label}
         accessibilityHint={t('rules.row.hint')}
-        accessibilityActions={actions.map(name => ({ name, label: t(`rules.actions.${name}`) }))}
+        accessibilityActions={actions}
         onAccessibilityAction={({ nativeEvent }) => {
-          const action = actions.find(name => name === nativeEvent.actionName)
-          if (action) onAction(rule, action)
+          const action = actions.find(({ name }) => name === nativeEvent.actionName)
+          if (action) onAction(rule, action.name)
         }}
         onPress={() => onEdit(rule)}
         style={[styles.control, styles.summary]}>
