@@ -3,9 +3,9 @@ import type { ReactElement } from 'react'
 
 import { App } from '../../App'
 
+import { addBrowserStyles } from './addBrowserStyles'
 import { createDevServices } from './createDevServices'
 import { loadDevOptions } from './devOptions'
-import { keepCoveredScreenLayout } from './keepCoveredScreenLayout'
 
 const services = createDevServices(loadDevOptions())
 
@@ -13,5 +13,5 @@ function DevApp(): ReactElement {
   return <App services={services} />
 }
 
-keepCoveredScreenLayout()
+addBrowserStyles()
 registerRootComponent(DevApp)
