@@ -9,6 +9,8 @@ export interface PopupTab {
   isPrivate: boolean
 }
 
+export type TabProblem = 'notWebsite' | 'noAccess'
+
 export interface SwitchCommand {
   type: 'popup/switch'
   identityId: string
@@ -28,7 +30,8 @@ export type PopupCommand =
   | { type: 'popup/restore'; ruleId: string }
   | { type: 'popup/setEnabled'; ruleId: string; enabled: boolean }
 
-export type PopupRequest = PopupCommand & { tab: PopupTab }
+/** `tab` is the one that the popup showed when the user acted. Without it, the command applies to the active tab. */
+export type PopupRequest = PopupCommand & { tab?: PopupTab }
 
 export interface RuleSummary extends Pick<Rule, 'id' | 'matchType' | 'pattern' | 'enabled'> {
   /** The id that the rule resolves to, or `none`. */
@@ -44,6 +47,7 @@ export interface BackgroundHealth {
 }
 
 export interface PopupState extends BackgroundHealth {
+  tab: PopupTab
   /** The host with punycode decoded. */
   unicodeHost: string
   /** False when no domain rule can match the host. */
@@ -71,11 +75,11 @@ export type CommandOutcome =
   | { kind: 'removed'; ruleId: string; pattern: string }
   | { kind: 'failed'; reason: string }
 
-/** `state` is null when the background could not load its data. */
+/** `state` describes the active tab after the command. It is null when the background could not load its data. */
 export interface PopupResponse {
   outcome: CommandOutcome
   isTabReloading?: boolean
-  state: PopupState | null
+  state: PopupState | TabProblem | null
 }
 
 /** The background sends this message when an open popup should request its state again. */

@@ -30,7 +30,7 @@ export function createIcon(name: IconName): Node {
 /** Truncates `text` to one line: at the start for a host, at the end otherwise. */
 export function createTruncatedText(text: string, isHost: boolean): HTMLElement {
   const content = isHost ? createElement('bdi', { dir: 'ltr' }, text) : text
-  return createElement('span', { className: 'truncated', title: text }, content)
+  return createElement('span', { className: isHost ? 'truncated host' : 'truncated', title: text }, content)
 }
 
 /** Replaces the children only when `key` changed, which preserves focus and avoids repeated announcements. */

@@ -19,8 +19,9 @@ function findVerticalNeighbour(tiles: HTMLElement[], origin: HTMLElement, step: 
 }
 
 /** Makes `tabStop` the grid's only tile in the Tab order. */
-export function setTabStop(tiles: HTMLElement[], tabStop: Element | undefined): void {
-  for (const tile of tiles) tile.tabIndex = tile === tabStop ? 0 : -1
+export function setTabStop(tiles: HTMLElement[], tabStop: HTMLElement | undefined): void {
+  for (const tile of tiles) if (tile.tabIndex === 0) tile.tabIndex = -1
+  if (tabStop) tabStop.tabIndex = 0
 }
 
 export function moveGridFocus(tiles: HTMLElement[], event: KeyboardEvent): void {

@@ -1,7 +1,7 @@
-import type { CommandOutcome, PopupCommand, PopupState, PopupTab } from '../messages'
+import type { CommandOutcome, PopupCommand, PopupState, TabProblem } from '../messages'
 
 /** A condition that replaces the picker. */
-export type Blocker = 'notWebsite' | 'noAccess' | 'accessDenied' | 'noAnswer'
+export type Blocker = TabProblem | 'accessDenied' | 'noAnswer'
 
 export interface PageReading {
   /** The value that the page's scripts read. */
@@ -12,14 +12,14 @@ export interface PageReading {
 export interface CommandResult {
   command: PopupCommand
   /** The tab's URL when the command was sent. */
-  url: string
+  url: string | undefined
   /** Null when the background did not answer. */
   outcome: CommandOutcome | null
 }
 
 export interface PopupModel {
-  tab: PopupTab | null
   blocker: Blocker | null
+  /** Null while loading and under a blocker. */
   state: PopupState | null
   /** Shown optimistically until the background answers. */
   pendingCommand: PopupCommand | null

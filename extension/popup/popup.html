@@ -4,8 +4,8 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Siteguise</title>
-    <script src="popup.js"></script>
     <!-- styles -->
+    <script src="popup.js"></script>
   </head>
   <body>
     <header>

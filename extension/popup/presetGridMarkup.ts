@@ -2,11 +2,10 @@ import { PRESET_BROWSERS, PRESET_SYSTEMS, PRESETS } from '../../core/identities/
 import { NO_CHANGE_IDENTITY_ID } from '../../core/identities/reservedIds'
 import { NO_CHANGE_NAME } from '../../core/strings'
 
-import { formatIconMarkup, type IconName } from './icons'
-
-function formatTile(identityId: string, accessibleName: string, icon: IconName, label: string): string {
-  const attributes = `value="${identityId}" aria-label="${accessibleName}" aria-pressed="false"`
-  return `<button ${attributes}>${formatIconMarkup(icon)}${label}</button>`
+/** `iconClass` selects an icon of styles/tileIcons.css. */
+function formatTile(identityId: string, accessibleName: string, iconClass: string, label: string): string {
+  const attributes = `value="${identityId}" aria-label="${accessibleName}" aria-pressed="false" tabindex="-1"`
+  return `<button ${attributes}><i class="${iconClass}"></i>${label}</button>`
 }
 
 /** Runs at build time, so that the grid is in the popup's first frame. */

@@ -69,9 +69,8 @@ export async function launchDevice(server: TestServer, options: DeviceOptions = 
 
     /** Wakes the background, waits until its update queue has installed its data, and triggers a refresh. */
     async waitForInstallation() {
-      const request = { type: 'popup/retry', tab: { id: 0, url: 'http://installation.test/', isPrivate: false } }
       await waitUntil('the background answers', () =>
-        device.extensionPage.evaluate(message => chrome.runtime.sendMessage(message).catch(() => null), request),
+        device.extensionPage.evaluate(() => chrome.runtime.sendMessage({ type: 'popup/retry' }).catch(() => null)),
       )
     },
 

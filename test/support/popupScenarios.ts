@@ -17,7 +17,7 @@ const ACTIVE = buildActiveState('chrome-win')
 const PAUSED_RULE = { ...ACTIVE.winningRule, id: 'paused', enabled: false }
 
 export const POPUP_SCENARIOS = {
-  loading: { state: null, expectedText: 'example.com' },
+  loading: { state: null, expectedText: 'Siteguise' },
   noRule: { expectedText: 'Default' },
   active: { state: ACTIVE, expectedText: 'Rule:' },
   paused: { state: { pausedRules: [PAUSED_RULE], canReset: true }, expectedText: 'Paused:' },
@@ -77,13 +77,13 @@ export const POPUP_SCENARIOS = {
     state: buildActiveState('chrome-win', { pattern: LONG_HOST }),
     expectedText: 'Rule:',
   },
-  notWebsite: { url: 'about:blank', expectedText: 'Open a website first' },
+  notWebsite: { tabProblem: 'notWebsite', expectedText: 'Open a website first' },
   trailingDot: {
     url: 'https://example.com./',
     state: { unicodeHost: 'example.com.', canSwitch: false },
     expectedText: 'ends in a dot',
   },
-  noAccess: { url: '', hasAccess: false, expectedText: 'Allow on all websites' },
-  accessDenied: { hasAccess: false, clicks: ['#blocker button'], expectedText: 'Always Allow on Every Website' },
+  noAccess: { tabProblem: 'noAccess', expectedText: 'Allow on all websites' },
+  accessDenied: { tabProblem: 'noAccess', clicks: ['#blocker button'], expectedText: 'Always Allow on Every Website' },
   noAnswer: { state: null, skipsTimers: true, expectedText: 'Retry' },
 } satisfies Record<string, PopupScenario>

@@ -1,5 +1,5 @@
 import { REAL_USER_AGENT } from '../../dev/chromium'
-import type { CommandOutcome, PopupState } from '../../extension/messages'
+import type { CommandOutcome, PopupState, TabProblem } from '../../extension/messages'
 
 /** The answers of a stand-in `browser`, which put the built popup in one state. */
 export interface PopupScenario {
@@ -7,7 +7,7 @@ export interface PopupScenario {
   expectedText: string
   url?: string
   isPrivate?: boolean
-  hasAccess?: boolean
+  tabProblem?: TabProblem
   /** Null makes the background never answer. */
   state?: Partial<PopupState> | null
   outcome?: CommandOutcome
@@ -20,11 +20,12 @@ export interface PopupScenario {
 
 /** Returns a script that defines `browser`. The script records navigation calls in `window.calls`. */
 export function createBrowserStandIn(scenario: PopupScenario) {
-  const { url = 'https://example.com/', isPrivate = false, hasAccess = true, outcome = { kind: 'done' } } = scenario
+  const { url = 'https://example.com/', isPrivate = false, tabProblem, outcome = { kind: 'done' } } = scenario
   const state: PopupState | null =
     scenario.state === null
       ? null
       : {
+          tab: { id: 1, url, isPrivate },
           unicodeHost: 'example.com',
           canSwitch: true,
           canReset: false,
@@ -43,7 +44,7 @@ export function createBrowserStandIn(scenario: PopupScenario) {
     MAIN: scenario.pageUserAgent ?? state?.identity?.uaString ?? REAL_USER_AGENT,
     ISOLATED: REAL_USER_AGENT,
   }
-  const answers = { tab: { id: 1, url, incognito: isPrivate }, hasAccess, state, outcome, userAgents }
+  const answers = { tabProblem, state, outcome, userAgents }
   return `{
     const answers = (window.answers = ${JSON.stringify(answers)})
     const calls = (window.calls = [])
@@ -51,12 +52,16 @@ export function createBrowserStandIn(scenario: PopupScenario) {
     const event = { addListener() {} }
     const recordCall = name => async (...values) => calls.push([name, ...values])
     window.browser = {
-      tabs: { query: async () => [answers.tab], onUpdated: event, update: recordCall('update'), reload: recordCall('reload') },
+      tabs: { onUpdated: event, update: recordCall('update'), reload: recordCall('reload') },
       windows: { create: recordCall('create') },
       webNavigation: { onCommitted: event },
-      permissions: { contains: async () => answers.hasAccess, request: recordCall('request') },
+      permissions: { request: recordCall('request') },
       scripting: { executeScript: async ({ world }) => [{ result: answers.userAgents[world] }] },
-      runtime: { onMessage: event, sendMessage: () => new Promise(resolve => answers.state && resolve(answers)) },
+      runtime: {
+        onMessage: event,
+        sendMessage: () =>
+          new Promise(resolve => answers.state && resolve({ ...answers, state: answers.tabProblem ?? answers.state })),
+      },
     }
   }`
 }

@@ -10,7 +10,10 @@ import type { EnforcementPlan } from '../enforcementPlan'
 import { formatPattern } from './formatPattern'
 import { canSwitchHost, findSiteRule } from './siteScope'
 
-export function describeSite(plan: EnforcementPlan, target: MatchTarget): Omit<PopupState, keyof BackgroundHealth> {
+export function describeSite(
+  plan: EnforcementPlan,
+  target: MatchTarget,
+): Omit<PopupState, keyof BackgroundHealth | 'tab'> {
   const { defaultIdentity } = plan.policy
   const identitiesById = indexIdentities(plan.data.identities)
 

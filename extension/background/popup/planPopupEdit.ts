@@ -3,14 +3,14 @@ import { NO_CHANGE_IDENTITY_ID } from '../../../core/identities/reservedIds'
 import { matchesDomain, type MatchTarget, toMatchTarget } from '../../../core/rules/matcher'
 import type { Rule } from '../../../core/rules/rule'
 import { applyUserEdit } from '../../../core/timestamps'
-import type { CommandOutcome, PopupRequest, RedirectOffer, SwitchCommand } from '../../messages'
+import type { CommandOutcome, PopupCommand, PopupTab, RedirectOffer, SwitchCommand } from '../../messages'
 import type { EnforcementPlan } from '../enforcementPlan'
 
 import { formatPattern } from './formatPattern'
 import { canSwitchHost, findDomainRule, findSiteRule, getParentDomain, selectSiteDomain } from './siteScope'
 import { upsertDomainRule } from './upsertDomainRule'
 
-export type EditRequest = Exclude<PopupRequest, { type: 'popup/getState' | 'popup/retry' }>
+export type EditRequest = Exclude<PopupCommand, { type: 'popup/getState' | 'popup/retry' }> & { tab: PopupTab }
 
 export interface PopupEdit {
   changedRules: Rule[]

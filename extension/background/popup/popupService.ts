@@ -7,6 +7,7 @@ import type { Enforcer } from '../enforcer'
 import type { Refresher } from '../refresher'
 
 import { describeSite } from './describeSite'
+import { findActiveTab } from './findActiveTab'
 import { type EditRequest, planPopupEdit, type PopupEdit } from './planPopupEdit'
 
 interface PopupServiceDependencies {
@@ -72,13 +73,19 @@ export function startPopupService(dependencies: PopupServiceDependencies): () =>
     return { outcome, isTabReloading: true }
   }
 
-  async function handleRequest(request: PopupRequest): Promise<PopupResponse> {
-    let report: CommandReport = { outcome: { kind: 'done' } }
+  async function runCommand(request: PopupRequest): Promise<CommandReport> {
     if (request.type === 'popup/retry') await enforcer.installData()
-    else if (request.type !== 'popup/getState') report = await runEdit(request).catch(toFailure)
-    const [plan, health] = await Promise.all([enforcer.getPlan(), getHealth()])
+    if (request.type === 'popup/retry' || request.type === 'popup/getState') return { outcome: { kind: 'done' } }
+    const tab = request.tab ?? (await findActiveTab(browser))
+    return typeof tab === 'string' ? { outcome: { kind: 'done' } } : runEdit({ ...request, tab })
+  }
+
+  async function handleRequest(request: PopupRequest): Promise<PopupResponse> {
+    const report = await runCommand(request).catch(toFailure)
+    const [tab, plan, health] = await Promise.all([findActiveTab(browser), enforcer.getPlan(), getHealth()])
+    if (typeof tab === 'string') return { ...report, state: tab }
     lastReport = { plan, healthJson: JSON.stringify(health) }
-    return { ...report, state: { ...describeSite(plan, requireMatchTarget(request.tab.url)), ...health } }
+    return { ...report, state: { tab, ...describeSite(plan, requireMatchTarget(tab.url)), ...health } }
   }
 
   browser.runtime.onMessage.addListener((request: PopupRequest, sender, sendResponse) => {

@@ -19,7 +19,6 @@ body {
   font-size: 0.875rem;
   line-height: 1.3;
   color: var(--text);
-  overflow-wrap: anywhere;
 }
 
 /* iOS and iPadOS: Dynamic Type, and a sheet that sets the width. */
@@ -83,8 +82,15 @@ button:disabled {
   flex: none;
   gap: 4px;
   max-width: 100%;
-  font-weight: 600;
+  font-weight: 700;
   color: var(--primary);
+}
+
+.truncated,
+.notice,
+code,
+#custom-tiles {
+  overflow-wrap: anywhere;
 }
 
 .truncated {
@@ -94,13 +100,13 @@ button:disabled {
 }
 
 /* A host loses its start, so that the registrable domain stays visible. */
-.truncated:has(bdi) {
+.host {
   direction: rtl;
   text-align: left;
 }
 
 /* The details view shows everything. */
-body:has([aria-expanded='true']) .truncated {
+.expanded .truncated {
   white-space: normal;
 }
 

@@ -11,7 +11,6 @@
 }
 
 .tile-row b {
-  font-weight: 600;
   line-height: 3rem;
   white-space: nowrap;
 }
@@ -22,15 +21,10 @@
   gap: 2px;
   min-height: max(44px, 3rem);
   font-size: 0.875em;
-  font-weight: 500;
   letter-spacing: -0.02em;
   white-space: nowrap;
   background: var(--surface);
   border: 1px solid var(--border);
-}
-
-.tile-row svg {
-  color: var(--primary);
 }
 
 .tile-row [value='none'] {
@@ -51,11 +45,14 @@
   border-radius: 4px;
 }
 
-#grid [aria-pressed='true'],
-#grid [aria-pressed='true'] svg {
+#grid [aria-pressed='true'] {
   color: var(--onPrimary);
   background: var(--primary);
   border-color: var(--primary);
+}
+
+[aria-pressed='true'] i {
+  color: inherit;
 }
 
 /* The check mark, so that the selection does not depend on colour. */

@@ -2,4 +2,5 @@
 @import './header.css';
 @import './ruleRow.css';
 @import './grid.css';
+@import './tileIcons.css';
 @import './panels.css';

@@ -34,10 +34,6 @@
   -webkit-line-clamp: 3;
 }
 
-.notice b {
-  font-weight: 600;
-}
-
 /* An offer that consists of its button alone. */
 .notice > svg + .link {
   flex: 1;

@@ -21,6 +21,10 @@
   white-space: nowrap;
 }
 
+.expanded .rule-line {
+  flex-wrap: wrap;
+}
+
 .rule-line + * {
   display: block;
 }

@@ -2,14 +2,14 @@ import { formatUnappliedRules } from '../../../core/strings'
 import type { PopupState } from '../../messages'
 import { renderChildren } from '../dom'
 import { isMac, openApp, openDeviceWindow } from '../externalLinks'
-import type { PopupActions, PopupModel } from '../model'
+import type { PopupActions } from '../model'
 import { TEXT } from '../text'
 
 import { createNotice, type Notice } from './notice'
 
 /** Renders the notices that last as long as their condition does. */
-export function renderConditionNotices(state: PopupState, { tab }: PopupModel, actions: PopupActions): void {
-  const { unappliedRuleCount, skippedRecordCount, fileProblem } = state
+export function renderConditionNotices(state: PopupState, actions: PopupActions): void {
+  const { tab, unappliedRuleCount, skippedRecordCount, fileProblem } = state
   const notices: Notice[] = []
   const openAppAction: Notice['action'] = [TEXT.openApp, openApp]
 
@@ -31,10 +31,10 @@ export function renderConditionNotices(state: PopupState, { tab }: PopupModel, a
   if (state.hasUnsavedChanges) notices.push({ kind: 'warning', title: TEXT.unsavedTitle, body: TEXT.unsavedBody })
 
   const deviceClass = state.identity?.deviceClass
-  if (tab && deviceClass && deviceClass !== 'desktop' && isMac()) {
+  if (deviceClass && deviceClass !== 'desktop' && isMac()) {
     const action: Notice['action'] = [TEXT.openWindow, (): void => openDeviceWindow(tab, deviceClass)]
     notices.push({ kind: 'info', icon: deviceClass, title: TEXT.formatWindowOffer(deviceClass), action })
   }
 
-  renderChildren('notices', [notices, tab?.url], () => notices.map(notice => createNotice(notice)))
+  renderChildren('notices', [notices, tab.url], () => notices.map(notice => createNotice(notice)))
 }

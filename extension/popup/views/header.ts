@@ -11,12 +11,12 @@ const BLOCKER_SUBTITLES: Record<Blocker, string> = {
   noAnswer: TEXT.noAnswerSubtitle,
 }
 
-export function renderHeader({ tab, state, blocker }: PopupModel): void {
-  const host = (tab && toMatchTarget(tab.url)?.host) ?? PRODUCT_NAME
+export function renderHeader({ state, blocker }: PopupModel): void {
+  const host = (state && toMatchTarget(state.tab.url)?.host) ?? PRODUCT_NAME
   const spellings = state && host.includes('xn--') ? [...new Set([state.unicodeHost, host])] : [host]
   renderChildren('host', spellings, () => spellings.flatMap(spelling => [createTruncatedText(spelling, true), ' ']))
 
   const identityName = state ? (state.identity?.name ?? NO_CHANGE_NAME) : ''
-  const privateSuffix = state && tab?.isPrivate ? ` · ${TEXT.privateTab}` : ''
+  const privateSuffix = state?.tab.isPrivate ? ` · ${TEXT.privateTab}` : ''
   getElement('identity').textContent = blocker ? BLOCKER_SUBTITLES[blocker] : identityName + privateSuffix
 }

@@ -15,11 +15,11 @@ export function renderPopup(model: PopupModel, actions: PopupActions): void {
   const focusedElement = document.activeElement
   renderHeader(model)
   renderBlocker(model, actions)
+  renderGrid(model)
   const { state } = model
   if (!state) return
   renderRuleRows(state, model, actions)
-  renderGrid(state, model)
-  renderConditionNotices(state, model, actions)
+  renderConditionNotices(state, actions)
   renderResultMessages(model, actions)
   if (!getElement('details').hidden) renderDetails(state, model, actions)
   getElement<HTMLButtonElement>('reset').disabled = !state.canReset
@@ -40,11 +40,11 @@ export function bindControls(actions: PopupActions, requestRender: () => void): 
     if (identityId) actions.runCommand({ type: 'popup/switch', identityId })
   }
   getElement('details-toggle').onclick = (): void => {
-    const details = getElement('details')
-    details.hidden = !details.hidden
-    getElement('details-toggle').ariaExpanded = String(!details.hidden)
+    const isExpanded = document.body.classList.toggle('expanded')
+    getElement('details').hidden = !isExpanded
+    getElement('details-toggle').ariaExpanded = String(isExpanded)
     requestRender()
-    if (!details.hidden) document.body.scrollIntoView({ block: 'end' })
+    if (isExpanded) document.body.scrollIntoView({ block: 'end' })
   }
   document.onkeydown = (event): void => moveGridFocus(getTiles(), event)
 }

@@ -5,7 +5,7 @@ import { TEXT } from '../text'
 
 import { createNotice, type Notice } from './notice'
 
-function describeResult({ result, tab }: PopupModel, actions: PopupActions): Notice[] {
+function describeResult({ result, state }: PopupModel, actions: PopupActions): Notice[] {
   if (!result) return []
   const { command, outcome } = result
   const createAction = (label: string, nextCommand: PopupCommand): Notice['action'] => [
@@ -40,7 +40,7 @@ function describeResult({ result, tab }: PopupModel, actions: PopupActions): Not
   const { redirect, parentDomain } = outcome
   const offers: Notice[] = []
   // Both offers concern the page that was switched, which the reload may have redirected away from.
-  if (result.url !== tab?.url) return offers
+  if (result.url !== state?.tab.url) return offers
   if (redirect) {
     const label = redirect.needsRule ? TEXT.switchAndReopen : TEXT.reopen
     const action = createAction(label, { type, identityId, reopenUrl: redirect.url })

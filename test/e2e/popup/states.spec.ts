@@ -59,7 +59,7 @@ test('markup in a pattern is text, and an international host shows its punycode'
 
 test('granting access shows the picker and reloads the tab', async ({ showScenario }) => {
   const popup = await showScenario(POPUP_SCENARIOS.noAccess, mac)
-  await popup.evaluate("answers.hasAccess = true; answers.tab.url = 'https://example.com/'")
+  await popup.evaluate('delete answers.tabProblem')
   await popup.getByRole('button', { name: 'Allow on all websites' }).click()
   await expect(getTile(popup, 'Chrome on Windows')).toBeVisible()
   await expect
