@@ -10,7 +10,7 @@ import { buildContentScripts } from './buildContentScripts'
 import { buildPopup } from './buildPopup'
 import { BUNDLE_OPTIONS, PROJECT_DIRECTORY } from './bundleOptions'
 
-export const PRODUCTION_DIRECTORY = path.join(PROJECT_DIRECTORY, 'targets/safari/assets')
+const PRODUCTION_DIRECTORY = path.join(PROJECT_DIRECTORY, 'targets/safari/assets')
 
 /** Replaces the contents of `outputDirectory` with the production extension. */
 export async function buildExtension(outputDirectory: string = PRODUCTION_DIRECTORY): Promise<void> {

@@ -8,8 +8,8 @@ export type PresetOs = Exclude<OperatingSystem, 'other'>
 const CHROME_IOS_BUILD = '158.0.8127.35'
 const EDGE_IOS_BUILD = '153.0.4234.46'
 const EDGE_IOS_SAFARI_VERSION = '27.0'
-export const IOS_VERSION = '27_3_0'
-export const ANDROID_VERSION = '16'
+const IOS_VERSION = '27_3_0'
+const ANDROID_VERSION = '16'
 
 const WINDOWS = 'Windows NT 10.0; Win64; x64'
 const MACOS = 'Macintosh; Intel Mac OS X 10_15_7'

@@ -8,7 +8,7 @@ import type { RecordSet } from './mergeRecords'
 import { type PurgeLog, PurgeLogSchema } from './purgeLog'
 import { type Settings, SettingsSchema } from './settings'
 
-export const FORMAT_VERSION = 1
+const FORMAT_VERSION = 1
 
 export interface Snapshot extends RecordSet {
   /** Unique to each write. */

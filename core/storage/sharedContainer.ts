@@ -20,9 +20,9 @@ export const ContainerRequestSchema = v.variant('type', [
   v.object({ type: v.literal('writeFile'), path: v.string(), content: v.string() }),
 ])
 
-export const CONTAINER_ERROR_CODES = ['invalidRequest', 'invalidPath', 'containerUnavailable', 'ioFailure'] as const
+const CONTAINER_ERROR_CODES = ['invalidRequest', 'invalidPath', 'containerUnavailable', 'ioFailure'] as const
 
-export const ContainerResponseSchema = v.variant('ok', [
+const ContainerResponseSchema = v.variant('ok', [
   v.object({ ok: v.literal(true), content: v.optional(v.string()), fileNames: v.optional(v.array(v.string())) }),
   v.object({ ok: v.literal(false), errorCode: v.picklist(CONTAINER_ERROR_CODES), errorMessage: v.string() }),
 ])

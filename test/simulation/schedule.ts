@@ -2,7 +2,7 @@ import fc from 'fast-check'
 
 import { DAY_MS } from '../../core/timestamps'
 
-export const DEVICE_COUNT = 3
+const DEVICE_COUNT = 3
 export const EXTENSION_COUNT = 2
 
 const ACTION_WEIGHTS = {

@@ -1,7 +1,7 @@
 import type { Identity } from '../../core/identities/identity'
 
 /** Page source that defines `readValues(window)`. It has no double quote, so it also fits in an HTML attribute. */
-export const READ_VALUES_SOURCE = `
+const READ_VALUES_SOURCE = `
   function readValues({ navigator, chrome }) {
     const names = ['userAgent', 'appVersion', 'platform', 'vendor', 'productSub', 'oscpu', 'maxTouchPoints']
     const values = Object.fromEntries(names.filter(name => name in navigator).map(name => [name, navigator[name]]))
@@ -10,7 +10,7 @@ export const READ_VALUES_SOURCE = `
   }`
 
 /** As a document's first script, stores what it reads in `firstValues`. */
-export const PROBE_SOURCE = `${READ_VALUES_SOURCE}; window.firstValues = readValues(window)`
+const PROBE_SOURCE = `${READ_VALUES_SOURCE}; window.firstValues = readValues(window)`
 export const PROBE_HTML = `<script nonce='probe'>${PROBE_SOURCE}</script>`
 export const PROBE_XHTML = `<html xmlns="http://www.w3.org/1999/xhtml"><head>${PROBE_HTML}</head></html>`
 export const STRICT_CSP_HEADERS = {

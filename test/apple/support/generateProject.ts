@@ -30,7 +30,7 @@ function describeTarget(iosDirectory: string, target: PBXNativeTarget) {
 }
 
 /**
- * Applies Xcode's rules for a synchronized group: Swift files are compiled, an explicit folder is copied with its
+ * Applies Xcode's rules for a synchronized group: Swift files are compiled, an explicit directory is copied with its
  * structure, and every other file is copied to the root of the resources.
  */
 function listExtensionInputs(iosDirectory: string, target: PBXNativeTarget) {
@@ -43,9 +43,9 @@ function listExtensionInputs(iosDirectory: string, target: PBXNativeTarget) {
   const sourcePaths = target.getSourcesBuildPhase().props.files.map(file => file.props.fileRef.getRealPath())
   const resources = new Map<string, string>()
   for (const file of memberFiles) {
-    const folder = group.props.explicitFolders?.find(candidate => file.startsWith(`${candidate}/`))
+    const explicitDirectory = group.props.explicitFolders?.find(candidate => file.startsWith(`${candidate}/`))
     if (file.endsWith('.swift')) sourcePaths.push(path.join(directory, file))
-    else resources.set(path.relative(path.dirname(folder ?? file), file), path.join(directory, file))
+    else resources.set(path.relative(path.dirname(explicitDirectory ?? file), file), path.join(directory, file))
   }
   return { sourcePaths, resources }
 }

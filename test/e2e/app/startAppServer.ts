@@ -14,7 +14,7 @@ import type { TestServer } from '../../support/testServer'
 
 import { APP_EXPORT_DIRECTORY } from './exportApp'
 
-export const VIEWPORTS = {
+const VIEWPORTS = {
   iphone: { width: 390, height: 844 },
   ipad: { width: 820, height: 1180 },
   mac: { width: 1280, height: 800 },
