@@ -13,12 +13,15 @@ test('export, reset and import restore the rules, their order and the identities
 }) => {
   const crawler = buildIdentity()
   const unusedIdentity = buildIdentity({ name: 'Télévision', uaString: 'ExampleTV/2.0 ("quoted")' })
+  const otherIdentities = Array.from({ length: 18 }, (_, index) =>
+    buildIdentity({ name: `Device ${index}`, uaString: `ExampleDevice/${index}`, createdAt: new Date().toISOString() }),
+  )
   const rules = buildRules([
     { pattern: '^http://z\\.test', matchType: 'regex', identityId: crawler.id },
     { pattern: 'z.test', identityId: 'none' },
     { pattern: 'https://a.test/beta', matchType: 'prefix', enabled: false },
   ])
-  const app = await openApp({ data: { identities: [crawler, unusedIdentity], rules } })
+  const app = await openApp({ data: { identities: [crawler, unusedIdentity, ...otherIdentities], rules } })
   await getStatus(app, 'Synced with iCloud').waitFor()
   await expectSiteIdentity('z.test', crawler.uaString)
 
@@ -34,9 +37,9 @@ test('export, reset and import restore the rules, their order and the identities
 
   await getButton(app, /^Settings,/).click()
   await importFile(app, content)
-  await expect(getStatus(app, 'Imported 3 rules and 2 identities')).toBeVisible()
+  await expect(getStatus(app, 'Imported 3 rules and 20 identities')).toBeVisible()
   await importFile(app, content)
-  await expect(getStatus(app, 'Imported 0 rules, skipped 5')).toBeVisible()
+  await expect(getStatus(app, 'Imported 0 rules, skipped 23')).toBeVisible()
   await expectSiteIdentity('z.test', crawler.uaString)
 
   await openRules(app)
@@ -50,7 +53,7 @@ test('export, reset and import restore the rules, their order and the identities
   await getButton(app, 'Back').click()
   await getButton(app, /^Export rules/).waitFor()
   await getButton(app, 'Back').click()
-  await getButton(app, 'Identities, 18 presets, 2 custom').click()
+  await getButton(app, 'Identities, 18 presets, 20 custom').click()
   await getButton(app, /^Télévision,/).click()
   await expect(app.getByText(unusedIdentity.uaString, { exact: true })).toBeVisible()
 })
