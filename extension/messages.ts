@@ -30,8 +30,8 @@ export type PopupCommand =
   | { type: 'popup/restore'; ruleId: string }
   | { type: 'popup/setEnabled'; ruleId: string; enabled: boolean }
 
-/** `tab` is the one that the popup showed when the user acted. Without it, the command applies to the active tab. */
-export type PopupRequest = PopupCommand & { tab?: PopupTab }
+/** A command applies to `tab`, else to the active tab of `windowId`, else to that of the focused window. */
+export type PopupRequest = PopupCommand & { tab?: PopupTab; windowId?: number }
 
 export interface RuleSummary extends Pick<Rule, 'id' | 'matchType' | 'pattern' | 'enabled'> {
   /** The id that the rule resolves to, or `none`. */

@@ -14,6 +14,7 @@ export function startController(onChange: (model: PopupModel) => void): PopupAct
   let model: PopupModel = { blocker: null, state: null, pendingCommand: null, result: null, page: 'loading' }
   /** From a reload request until the new document exists, the old document must not be read. */
   let isReloading = false
+  let windowId: number | undefined
   void loadState()
   /** The first use of each API namespace is slow, so what the status line does not need waits for this. */
   const firstFrameShown = new Promise(resolve => requestAnimationFrame(() => setTimeout(resolve)))
@@ -24,7 +25,7 @@ export function startController(onChange: (model: PopupModel) => void): PopupAct
   }
 
   async function loadState(): Promise<void> {
-    updateModel(toStateFields((await sendRequest({ type: 'popup/getState' }))?.state))
+    updateModel(toStateFields((await sendRequest({ type: 'popup/getState', windowId }))?.state))
     const { state } = model
     await firstFrameShown
     if (!state || isReloading) return
@@ -42,7 +43,7 @@ export function startController(onChange: (model: PopupModel) => void): PopupAct
   async function runCommand(command: PopupCommand): Promise<void> {
     const tab = model.state?.tab
     // The request leaves in the task of the tap, so closing the popup cannot lose it.
-    const pendingResponse = sendRequest({ ...command, tab })
+    const pendingResponse = sendRequest({ ...command, tab, windowId })
     isReloading = true
     updateModel({ pendingCommand: command, result: null, page: 'loading' })
     const response = await pendingResponse
@@ -69,11 +70,14 @@ export function startController(onChange: (model: PopupModel) => void): PopupAct
     void loadState()
   }
 
-  void firstFrameShown.then(() => {
+  void firstFrameShown.then(async () => {
     browser.webNavigation.onCommitted.addListener(handleNavigationEnd)
     browser.tabs.onUpdated.addListener((tabId, { status }) => {
       if (status === 'complete') handleNavigationEnd({ tabId, frameId: 0 })
     })
+    // The first state assumed the focused window, and a navigation may have ended before the listeners were added.
+    windowId = (await browser.windows.getCurrent()).id
+    await loadState()
   })
   browser.runtime.onMessage.addListener(({ type }: { type: string }) => {
     if (type === STATE_CHANGED_MESSAGE.type) void loadState()

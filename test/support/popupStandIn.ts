@@ -53,7 +53,7 @@ export function createBrowserStandIn(scenario: PopupScenario) {
     const recordCall = name => async (...values) => calls.push([name, ...values])
     window.browser = {
       tabs: { onUpdated: event, update: recordCall('update'), reload: recordCall('reload') },
-      windows: { create: recordCall('create') },
+      windows: { create: recordCall('create'), getCurrent: () => new Promise(() => {}) },
       webNavigation: { onCommitted: event },
       permissions: { request: recordCall('request') },
       scripting: { executeScript: async ({ world }) => [{ result: answers.userAgents[world] }] },

@@ -3,9 +3,9 @@ import type { BrowserApi } from '../../browserApi'
 import type { PopupTab, TabProblem } from '../../messages'
 import { ALL_WEBSITES } from '../../websiteAccess'
 
-export async function findActiveTab(browser: BrowserApi): Promise<PopupTab | TabProblem> {
+export async function findActiveTab(browser: BrowserApi, windowId?: number): Promise<PopupTab | TabProblem> {
   const [[tab], hasFullAccess] = await Promise.all([
-    browser.tabs.query({ active: true, currentWindow: true }),
+    browser.tabs.query({ active: true, ...(windowId === undefined ? { currentWindow: true } : { windowId }) }),
     browser.permissions.contains({ origins: [ALL_WEBSITES] }),
   ])
   // Safari hides the URL of a tab that the extension cannot access.

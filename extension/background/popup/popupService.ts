@@ -76,13 +76,17 @@ export function startPopupService(dependencies: PopupServiceDependencies): () =>
   async function runCommand(request: PopupRequest): Promise<CommandReport> {
     if (request.type === 'popup/retry') await enforcer.installData()
     if (request.type === 'popup/retry' || request.type === 'popup/getState') return { outcome: { kind: 'done' } }
-    const tab = request.tab ?? (await findActiveTab(browser))
+    const tab = request.tab ?? (await findActiveTab(browser, request.windowId))
     return typeof tab === 'string' ? { outcome: { kind: 'done' } } : runEdit({ ...request, tab })
   }
 
   async function handleRequest(request: PopupRequest): Promise<PopupResponse> {
     const report = await runCommand(request).catch(toFailure)
-    const [tab, plan, health] = await Promise.all([findActiveTab(browser), enforcer.getPlan(), getHealth()])
+    const [tab, plan, health] = await Promise.all([
+      findActiveTab(browser, request.windowId),
+      enforcer.getPlan(),
+      getHealth(),
+    ])
     if (typeof tab === 'string') return { ...report, state: tab }
     lastReport = { plan, healthJson: JSON.stringify(health) }
     return { ...report, state: { tab, ...describeSite(plan, requireMatchTarget(tab.url)), ...health } }

@@ -21,8 +21,9 @@
   white-space: nowrap;
 }
 
-.expanded .rule-line {
-  flex-wrap: wrap;
+.expanded .rule-row p > * {
+  display: inline;
+  white-space: normal;
 }
 
 .rule-line + * {
