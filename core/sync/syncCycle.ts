@@ -35,6 +35,7 @@ export async function runSyncCycle({ replica, transport, getTime }: SyncDependen
     if (accountId === null) return new SyncError('signedOut', 'No iCloud account is signed in')
     if (approvedAccountId !== null && accountId !== approvedAccountId) {
       await updateData(data => stopSync({ ...data, accountId }, 'accountChanged'))
+      return null
     }
     if (isCancelled()) return null
 
