@@ -21,6 +21,19 @@ test('commitRules rejects and changes nothing when the cache cannot be written',
   expect(extension.getData().rules).toEqual([])
 })
 
+test('commitRules persists nothing when installData rejects, and otherwise keeps the installed object', async () => {
+  const cache = {}
+  const extension = await createMemoryDevice().startExtension(cache)
+  const installData = jest.fn().mockRejectedValueOnce(new Error('Simulated refusal'))
+  await expect(extension.commitRules([buildRule()], installData)).rejects.toThrow('Simulated refusal')
+  expect([cache, extension.getData().rules]).toEqual([{}, []])
+
+  await extension.commitRules([buildRule()], installData)
+  await extension.synchronize()
+  expect(listLivePatterns(extension.getData())).toEqual(['example.test'])
+  expect(extension.getData()).toBe(installData.mock.lastCall[0])
+})
+
 test('a refresh without a change reads neither the snapshot nor a change file', async () => {
   const device = createMemoryDevice()
   await device.ruleStore.writeSnapshot(buildSnapshot({ rules: buildDomainRules(2) }))

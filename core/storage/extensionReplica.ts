@@ -37,8 +37,11 @@ export interface ExtensionReplica {
   getData(): ExtensionData
   getFileProblem(): FileProblem | null
   hasUnsavedChanges(): boolean
-  /** Persists `rules` in the outbox. On rejection the data is unchanged. */
-  commitRules(rules: readonly Rule[]): Promise<void>
+  /**
+   * Passes the data with `rules` to `installData`, and persists them in the outbox once that resolves. On rejection the
+   * data is unchanged.
+   */
+  commitRules(rules: readonly Rule[], installData?: (nextData: ExtensionData) => Promise<void>): Promise<void>
   /** Reads the container, then writes the outbox to it. Calls must not overlap. */
   synchronize(): Promise<void>
 }
@@ -53,13 +56,15 @@ export async function loadExtensionReplica(dependencies: ExtensionReplicaDepende
   let data: ExtensionData | null = null
   let fileProblem: FileProblem | null = null
 
-  function updateCache(getEntries: () => Partial<ExtensionCache>, changesData: boolean): Promise<void> {
-    return enqueueCacheWrite(async () => {
-      const entries = getEntries()
-      await writeCache(entries)
-      cache = { ...cache, ...entries }
-      if (changesData) data = null
-    })
+  /** Must run inside `enqueueCacheWrite`. A null `nextData` is derived on first use. */
+  async function updateCache(entries: Partial<ExtensionCache>, nextData: ExtensionData | null): Promise<void> {
+    await writeCache(entries)
+    cache = { ...cache, ...entries }
+    data = nextData
+  }
+
+  function getData(): ExtensionData {
+    return (data ??= deriveData(cache))
   }
 
   /** Reads changes before the snapshot, the reverse of the app's write order, so that no record is missed. */
@@ -98,7 +103,9 @@ export async function loadExtensionReplica(dependencies: ExtensionReplicaDepende
     const hasSameBatches =
       batchIds.length === Object.keys(cache.batches).length && batchIds.every(batchId => batchId in cache.batches)
     if (!hasSameBatches) entries.batches = batches
-    if (Object.keys(entries).length > 0) await updateCache(() => requeueLostChanges(cache, entries), true)
+    if (Object.keys(entries).length > 0) {
+      await enqueueCacheWrite(() => updateCache(requeueLostChanges(cache, entries), null))
+    }
     fileProblem = problem
   }
 
@@ -110,29 +117,31 @@ export async function loadExtensionReplica(dependencies: ExtensionReplicaDepende
     const batchId = createId()
     await ruleStore.writeChangeBatch(batchId, changes)
     const confirmedChanges = new Set(outbox)
-    await updateCache(
-      () => ({
+    await enqueueCacheWrite(() => {
+      const entries = {
         batches: { ...(shouldCompact ? {} : batches), [batchId]: changes },
         outbox: cache.outbox.filter(change => !confirmedChanges.has(change)),
-      }),
-      false,
-    )
+      }
+      return updateCache(entries, getData())
+    })
     if (!shouldCompact) return
     for (const compactedId of Object.keys(batches)) await ruleStore.deleteChangeBatch(compactedId)
   }
 
   return {
-    getData: () => (data ??= deriveData(cache)),
+    getData,
     getFileProblem: () => fileProblem,
     hasUnsavedChanges: () => cache.outbox.length > 0,
-    commitRules(rules) {
+    commitRules(rules, installData) {
       const changedAt = getTimestampAfter(cache.snapshot?.resetAt ?? null, getTime())
       const ruleIds = new Set(rules.map(rule => rule.id))
       const changes = rules.map(rule => ({ changedAt, rule }))
-      return updateCache(
-        () => ({ outbox: [...cache.outbox.filter(({ rule }) => !ruleIds.has(rule.id)), ...changes] }),
-        true,
-      )
+      return enqueueCacheWrite(async () => {
+        const outbox = [...cache.outbox.filter(({ rule }) => !ruleIds.has(rule.id)), ...changes]
+        const nextData = deriveData({ ...cache, outbox })
+        await installData?.(nextData)
+        await updateCache({ outbox }, nextData)
+      })
     },
     async synchronize() {
       await readContainer()

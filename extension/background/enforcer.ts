@@ -1,8 +1,7 @@
 import pLimit from 'p-limit'
 
 import type { Rule } from '../../core/rules/rule'
-import type { ExtensionReplica } from '../../core/storage/extensionReplica'
-import { mergeRecords } from '../../core/storage/mergeRecords'
+import type { ExtensionData, ExtensionReplica } from '../../core/storage/extensionReplica'
 import type { BrowserApi } from '../browserApi'
 
 import { createEnforcementPlan, type EnforcementPlan } from './enforcementPlan'
@@ -31,14 +30,18 @@ export function createEnforcer(
   const headerInstaller = createHeaderInstaller(browser.declarativeNetRequest)
   const pageEnforcer = createPageEnforcer(browser, async () => (await getPlan()).policy)
   const unsupportedPatternKeys = new Set<string>()
-  let currentPlan: EnforcementPlan | null = null
+  const plansByData = new WeakMap<ExtensionData, EnforcementPlan>()
   let installedPlan: EnforcementPlan | null = null
   let isUpdateRefused = false
 
+  function derivePlan(data: ExtensionData): EnforcementPlan {
+    const plan = plansByData.get(data) ?? createEnforcementPlan(data, quotas, unsupportedPatternKeys)
+    plansByData.set(data, plan)
+    return plan
+  }
+
   async function getPlan(): Promise<EnforcementPlan> {
-    const data = (await getReplica()).getData()
-    if (currentPlan?.data !== data) currentPlan = createEnforcementPlan(data, quotas, unsupportedPatternKeys)
-    return currentPlan
+    return derivePlan((await getReplica()).getData())
   }
 
   async function installPlan(plan: EnforcementPlan): Promise<void> {
@@ -62,7 +65,7 @@ export function createEnforcer(
       const patternKeys = await findUnsupportedPatterns(browser.declarativeNetRequest, plan.policy.rules)
       if (patternKeys.length === 0) return
       for (const patternKey of patternKeys) unsupportedPatternKeys.add(patternKey)
-      currentPlan = null
+      plansByData.delete(plan.data)
       await installCurrentPlan()
     }
   }
@@ -73,13 +76,10 @@ export function createEnforcer(
     isUpdateRefused: () => isUpdateRefused,
     applyEdit: planEdit =>
       enqueueUpdate(async () => {
-        const plan = await getPlan()
-        const edit = planEdit(plan)
+        const edit = planEdit(await getPlan())
         if (edit.changedRules.length === 0) return edit
-        const data = { ...plan.data, ...mergeRecords(plan.data, { rules: edit.changedRules, identities: [] }) }
         try {
-          await installPlan(createEnforcementPlan(data, quotas, unsupportedPatternKeys))
-          await (await getReplica()).commitRules(edit.changedRules)
+          await (await getReplica()).commitRules(edit.changedRules, data => installPlan(derivePlan(data)))
         } catch (error) {
           await installCurrentPlan()
           throw error
