@@ -109,6 +109,20 @@ describe('another account', () => {
     expect(cloud.saveZone(DEFAULT_ACCOUNT_ID).records.size).toBe(2)
   })
 
+  test("is not sent the first account's token when sync is turned on before the cycle ends", async () => {
+    const { appA, deviceA, cloud } = await startSyncedDevices(buildDomainRules(1))
+    cloud.configureDevice('a', { accountId: 'other' })
+    const { setItem } = deviceA.localStorage
+    jest.spyOn(deviceA.localStorage, 'setItem').mockImplementationOnce((key, value) => {
+      void appA.updateData(data => setSyncEnabled(data, true))
+      return setItem(key, value)
+    })
+    const fetchZoneChanges = jest.spyOn(deviceA.cloudKit, 'fetchZoneChanges')
+    await appA.runSync()
+    expect(appA.getData()).toMatchObject({ settings: { syncEnabled: true }, lastServerToken: null })
+    expect(fetchZoneChanges).not.toHaveBeenCalled()
+  })
+
   test('receives no deleted pattern and no reset, and the first account still gets the delete', async () => {
     const { appA, appB, cloud, clock } = await startSyncedDevices([buildRule()])
     const otherRule = buildRule({ pattern: 'other.test' })
