@@ -63,10 +63,6 @@ export async function loadExtensionReplica(dependencies: ExtensionReplicaDepende
     data = nextData
   }
 
-  function getData(): ExtensionData {
-    return (data ??= deriveData(cache))
-  }
-
   /** Reads changes before the snapshot, the reverse of the app's write order, so that no record is missed. */
   async function readContainer(): Promise<void> {
     const batches: ExtensionCache['batches'] = {}
@@ -122,14 +118,14 @@ export async function loadExtensionReplica(dependencies: ExtensionReplicaDepende
         batches: { ...(shouldCompact ? {} : batches), [batchId]: changes },
         outbox: cache.outbox.filter(change => !confirmedChanges.has(change)),
       }
-      return updateCache(entries, getData())
+      return updateCache(entries, data)
     })
     if (!shouldCompact) return
     for (const compactedId of Object.keys(batches)) await ruleStore.deleteChangeBatch(compactedId)
   }
 
   return {
-    getData,
+    getData: () => (data ??= deriveData(cache)),
     getFileProblem: () => fileProblem,
     hasUnsavedChanges: () => cache.outbox.length > 0,
     commitRules(rules, installData) {
@@ -138,8 +134,9 @@ export async function loadExtensionReplica(dependencies: ExtensionReplicaDepende
       const changes = rules.map(rule => ({ changedAt, rule }))
       return enqueueCacheWrite(async () => {
         const outbox = [...cache.outbox.filter(({ rule }) => !ruleIds.has(rule.id)), ...changes]
+        if (!installData) return updateCache({ outbox }, null)
         const nextData = deriveData({ ...cache, outbox })
-        await installData?.(nextData)
+        await installData(nextData)
         await updateCache({ outbox }, nextData)
       })
     },
