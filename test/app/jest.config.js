@@ -21,6 +21,11 @@ module.exports = {
   preset: 'jest-expo/ios',
   testMatch: ['<rootDir>/app/**/*.test.{ts,tsx}'],
   modulePathIgnorePatterns: ['<rootDir>/(build|dist|ios|dev/.data)/'],
+  // Metro follows this entry point's `react-native` field. In its `main` build, the gesture callbacks are not worklets.
+  moduleNameMapper: {
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/app/setup.ts'],
