@@ -1,5 +1,6 @@
 import type { BrowserApi, HeaderRule } from '../../extension/browserApi'
 
+import { excludeFragment, restoreFilter } from './fragmentFilters'
 import { checkHeaderRule, checkPriorities, rejectFeature } from './headerRuleRestrictions'
 
 /** Chromium ignores the higher bits of a priority. */
@@ -29,9 +30,19 @@ const SAFARI_BEHAVIOR_RULES: HeaderRule[] = [
   },
 ]
 
-function renameCondition(rule: HeaderRule, oldKey: string, newKey: string): HeaderRule {
-  const entries = Object.entries(rule.condition).map(([key, value]) => [key === oldKey ? newKey : key, value])
-  return { ...rule, condition: Object.fromEntries(entries) }
+/** Safari's `domains` tests the top page, as Chromium's `topDomains` does. */
+function toChromiumRule({ condition: { domains, regexFilter, ...fields }, ...rule }: HeaderRule): HeaderRule {
+  return {
+    ...rule,
+    condition: { ...fields, topDomains: domains, regexFilter: regexFilter && excludeFragment(regexFilter) },
+  }
+}
+
+function toSafariRule({ condition: { topDomains, regexFilter, ...fields }, ...rule }: HeaderRule): HeaderRule {
+  return {
+    ...rule,
+    condition: { ...fields, domains: topDomains, regexFilter: regexFilter && restoreFilter(regexFilter) },
+  }
 }
 
 export function adaptHeaderRules(
@@ -46,9 +57,7 @@ export function adaptHeaderRules(
 
   return {
     isRegexSupported: options => api.isRegexSupported(options),
-    // Safari's `domains` tests the top page, as Chromium's `topDomains` does.
-    getDynamicRules: async filter =>
-      (await api.getDynamicRules(filter)).map(rule => renameCondition(rule, 'topDomains', 'domains')),
+    getDynamicRules: async filter => (await api.getDynamicRules(filter)).map(toSafariRule),
     async updateDynamicRules({ removeRuleIds, addRules }) {
       addRules.forEach(checkHeaderRule)
       installedRules ??= await api.getDynamicRules()
@@ -59,10 +68,7 @@ export function adaptHeaderRules(
         rejectFeature(`${nextRules.length} rules, because its quota check counts the installed rules twice`)
       }
       await sessionRulesAdded
-      await api.updateDynamicRules({
-        removeRuleIds,
-        addRules: addRules.map(rule => renameCondition(rule, 'domains', 'topDomains')),
-      })
+      await api.updateDynamicRules({ removeRuleIds, addRules: addRules.map(toChromiumRule) })
       installedRules = nextRules
     },
   }

@@ -1,6 +1,6 @@
 import { REAL_USER_AGENT } from '../../../dev/chromium'
 import { buildRules, getPreset } from '../../support/records'
-import { expect, test } from '../fixtures'
+import { expect, expectIdentity, test } from '../fixtures'
 
 const CHROME = getPreset('chrome-win')
 const FIREFOX = getPreset('firefox-mac')
@@ -41,4 +41,10 @@ test("a page's own and third-party requests carry one string and no client hints
   }
   const siteRequests = server.requests.filter(({ url }) => url.startsWith(server.getSiteUrl('localhost')))
   expect(siteRequests.flatMap(({ headers }) => Object.keys(headers))).not.toContain('sec-ch-ua')
+})
+
+test('a regex ignores the fragment, in the header as in the page', async ({ server, device }) => {
+  await device.publishSnapshot({ rules: buildRules([{ matchType: 'regex', pattern: '/item/\\d+$' }]) })
+  await expectIdentity(await device.openPage(server.getSiteUrl('site.test', '/item/7#reviews')), CHROME.uaString)
+  await expectIdentity(await device.openPage(server.getSiteUrl('site.test', '/#/item/7')), REAL_USER_AGENT)
 })
