@@ -4,6 +4,7 @@ import type { ReactElement } from 'react'
 import { App } from '../../App'
 
 import { addBrowserStyles } from './addBrowserStyles'
+import { addSpaceKeyActivation } from './addSpaceKeyActivation'
 import { createDevServices } from './createDevServices'
 import { loadDevOptions } from './devOptions'
 
@@ -14,4 +15,5 @@ function DevApp(): ReactElement {
 }
 
 addBrowserStyles()
+addSpaceKeyActivation()
 registerRootComponent(DevApp)

@@ -26,9 +26,9 @@ async function focusWithTabKey(control: Locator) {
   throw new Error(`${control} has no focus after ${MAX_TAB_COUNT} Tab presses`)
 }
 
-async function pressWithKeyboard(control: Locator) {
+async function pressWithKeyboard(control: Locator, key = 'Enter') {
   await focusWithTabKey(control)
-  await control.page().keyboard.press('Enter')
+  await control.page().keyboard.press(key)
 }
 
 async function typeText(textbox: Locator, text: string) {
@@ -45,7 +45,7 @@ async function selectInSheet(opener: Locator, option: Locator) {
 
 async function fillNewRule(app: Page, matchType: string, pattern: string, identityName: string) {
   await pressWithKeyboard(getButton(app, 'New rule'))
-  await pressWithKeyboard(app.getByRole('radio', { name: matchType }))
+  await pressWithKeyboard(app.getByRole('radio', { name: matchType }), 'Space')
   await typeText(getTextbox(app, 'Pattern'), pattern)
   await selectInSheet(getButton(app, /^Identity,/), app.getByRole('radio', { name: identityName }))
 }
@@ -87,6 +87,6 @@ test('overlapping prefix and regex rules on a local port, by keyboard alone', as
   await pressWithKeyboard(getButton(app, 'Undo'))
   await expectRuleRows(app, [regexRow, prefixRow])
 
-  await pressWithKeyboard(getRuleSwitch(app, prefix))
+  await pressWithKeyboard(getRuleSwitch(app, prefix), 'Space')
   await expectSiteIdentity('localhost', REAL_USER_AGENT, '/app/home')
 })
