@@ -29,7 +29,10 @@ h1 {
   font-size: 1.0625rem;
 }
 
+/* The punycode is truncated before the readable name is. */
 h1 > :nth-child(2) {
+  flex-shrink: 100000;
+  min-width: 30%;
   font-size: 0.75rem;
   font-weight: 400;
 }

@@ -55,6 +55,8 @@ test('markup in a pattern is text, and an international host shows its punycode'
   await expect(getStatusLine(await showScenario(POPUP_SCENARIOS.pausedBelowWinner, mac))).toContainText('/<b>/')
   const popup = await showScenario(POPUP_SCENARIOS.internationalHost, mac)
   await expect(popup.getByRole('heading')).toHaveText('bücher.example xn--bcher-kva.example')
+  const readableHost = (await showScenario(POPUP_SCENARIOS.internationalHost, narrow)).getByTitle('bücher.example')
+  expect(await readableHost.evaluate(({ scrollWidth, clientWidth }) => scrollWidth - clientWidth)).toBe(0)
 })
 
 test('granting access shows the picker and reloads the tab', async ({ showScenario }) => {
