@@ -1,3 +1,4 @@
+import { SLOW_CYCLE_MS } from '../../core/sync/syncEngine'
 import { DAY_MS, toTimestamp } from '../../core/timestamps'
 import { getButton } from '../e2e/app/appControls'
 
@@ -40,4 +41,23 @@ testEachLayout('home', async ({ openApp, captureScreen, writeStatus, configureCl
 
   await getButton(app, /^Default identity/).click()
   await captureScreen(app, 'home-default-identity', 'Used on every site')
+})
+
+testEachLayout('first sync', async ({ context, openApp, captureScreen, writeStatus, server }) => {
+  await writeStatus()
+  // The first call never returns, and the timer that would report a slow cycle never fires.
+  server.addRoute('/cloud/devices/a/calls', async request =>
+    (await request.json()).method === 'fetchUserRecordName' ? new Promise(() => {}) : undefined,
+  )
+  await context.addInitScript(
+    `setTimeout = (schedule => (handler, delay) => delay === ${SLOW_CYCLE_MS} || schedule(handler, delay))(setTimeout)`,
+  )
+  await captureScreen(await openApp({ data: SAMPLE_DATA }), 'home-syncing', 'Syncing…')
+})
+
+testEachLayout('render error', async ({ openApp, captureScreen, writeStatus }) => {
+  const app = await openApp({ data: SAMPLE_DATA })
+  await app.evaluate("void (Number.prototype.toLocaleString = () => { throw new Error('Simulated render error') })")
+  await writeStatus({ unappliedRuleCount: 2 })
+  await captureScreen(app, 'render-error', 'Something went wrong')
 })

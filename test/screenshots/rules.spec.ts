@@ -1,4 +1,5 @@
 import { getButton, getRuleButton, getRuleHandle, getTextbox } from '../e2e/app/appControls'
+import { getCenter, startRuleDrag } from '../e2e/app/ruleGestures'
 
 import { SAMPLE_DATA } from './sampleData'
 import { testEachLayout } from './testEachLayout'
@@ -45,4 +46,10 @@ testEachLayout('rules', async ({ openApp, captureScreen, writeStatus }) => {
   await getButton(app, 'Undo').click()
   await writeStatus({ unappliedRuleCount: 2 })
   await captureScreen(app, 'rules-browser-limit', /^Not applied/)
+})
+
+testEachLayout('rule drag', async ({ openApp, captureScreen }) => {
+  const app = await openApp({ data: SAMPLE_DATA, path: '/rules' })
+  await startRuleDrag(app, 'meet.example.com', (await getCenter(getRuleHandle(app, 'meet.example.com'))).y + 90)
+  await captureScreen(app, 'rules-drag', 'First match wins')
 })

@@ -80,7 +80,7 @@ for (const [identityId, defaultIdentityId] of [
     await page.goto(server.getSiteUrl('site.test', '/frames'))
     const topValues = await readFirstValues(page)
     expect(server.getReceivedUserAgent(server.getSiteUrl('widget.test', '/widget'))).toBe(topValues.userAgent)
-    // Chromium can define its own `window.chrome` in the innermost frame after the fallback ran. Safari has none.
+    // Chromium defines its own `window.chrome` again when a srcdoc frame commits, which can follow the fallback.
     const expectedValues = [topValues, topValues, { ...topValues, hasChrome: expect.any(Boolean) }]
     await expect.poll(() => Promise.all(page.frames().map(readCurrentValues))).toStrictEqual(expectedValues)
   })
