@@ -7,7 +7,8 @@ import { compileRecords } from './compileRecords'
 import { limitMatchPatterns } from './matchPatterns'
 import { type ScopedRecord, VERSION_LENGTH } from './recordTable'
 
-export const MAX_RESOLVER_PATTERN_COUNT = 200
+// Up to these counts, WebKit tests the patterns on an unmatched frame faster than it would run the scripts.
+export const MAX_RESOLVER_PATTERN_COUNT = 2000
 const MAX_IDENTITY_PATTERN_COUNT = 8
 
 export interface CompiledRegistrations {
