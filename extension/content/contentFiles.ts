@@ -1,8 +1,9 @@
 import { CUTOFF_RECORD, DEFAULT_RECORD, DOMAIN_RECORD, encodeRecord, LINE_SEPARATOR, type PageRecord } from './records'
+import { splitIntoSymbols, SYMBOLS } from './symbols'
 
 // A content script cannot read storage before the page's first script runs, and a registration takes no arguments.
 // Its list of bundled files therefore carries the records: a marker file holds a whole record, and a symbol file
-// holds one character.
+// holds one character or a common word.
 
 export const RESOLVER_PATH = 'content/resolver.js'
 export const OVERRIDE_PATH = 'content/override.js'
@@ -10,8 +11,6 @@ export const OVERRIDE_PATH = 'content/override.js'
 export const MARKER_RANK_COUNT = 128
 const MARKER_LEVEL_COUNT = 4
 const MARKER_IDENTITY_COUNT = 32
-const FIRST_PRINTABLE_CODE = 0x20
-const PRINTABLE_COUNT = 95
 
 function createRange(length: number): number[] {
   return Array.from({ length }, (_, index) => index)
@@ -29,8 +28,8 @@ function formatMarkerPath(record: PageRecord): string {
   return `content/markers/${record.join('-')}.js`
 }
 
-function formatSymbolPath(character: string): string {
-  return `content/symbols/${character.charCodeAt(0)}.js`
+function formatSymbolPath(symbol: string): string {
+  return `content/symbols/${SYMBOLS.indexOf(symbol)}.js`
 }
 
 const MARKER_PATHS = new Set(MARKER_RECORDS.map(formatMarkerPath))
@@ -41,19 +40,13 @@ export function findMarkerPath(record: PageRecord): string | null {
 }
 
 export function getSymbolPaths(record: PageRecord, version: string): string[] {
-  return [...encodeRecord(record, version)].map(formatSymbolPath)
+  return splitIntoSymbols(encodeRecord(record, version)).map(formatSymbolPath)
 }
 
 /** Returns the source of every marker and symbol file, by its path in the extension. */
 export function generateRecordFiles(): Map<string, string> {
   const formatSource = (text: string): string => `(document.siteguiseText??=[]).push(${JSON.stringify(text)})\n`
-  const printableCharacters = createRange(PRINTABLE_COUNT).map(index =>
-    String.fromCharCode(FIRST_PRINTABLE_CODE + index),
-  )
-  const files = new Map<string, string>()
-  for (const character of [LINE_SEPARATOR, ...printableCharacters]) {
-    files.set(formatSymbolPath(character), formatSource(character))
-  }
+  const files = new Map(SYMBOLS.map(symbol => [formatSymbolPath(symbol), formatSource(symbol)]))
   for (const record of MARKER_RECORDS) {
     // The leading separator terminates a preceding line whose own separator the engine skipped as a repeated file.
     files.set(formatMarkerPath(record), formatSource(LINE_SEPARATOR + encodeRecord(record, '')))

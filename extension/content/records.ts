@@ -32,7 +32,7 @@ export type IdentityRecord = [
   deviceClass: DeviceClass | null,
 ]
 
-/** The unit of configuration in a registration. Records are tuples because each encoded character costs one file. */
+/** The unit of configuration in a registration. Records are tuples because each encoded symbol costs one file. */
 export type PageRecord = DomainRecord | DefaultRecord | CutoffRecord | UrlRecord | IdentityRecord
 
 export const LINE_SEPARATOR = '\n'

@@ -35,7 +35,10 @@ function compileRules(fieldsList: Partial<Rule>[], defaultIdentityId: string | n
 }
 
 function buildPrefixFields(ruleCount: number): Partial<Rule>[] {
-  return Array.from({ length: ruleCount }, (_, index) => ({ matchType: 'prefix', pattern: `https://a.test/${index}/` }))
+  return Array.from({ length: ruleCount }, (_, index) => ({
+    matchType: 'prefix',
+    pattern: `https://a.test/account/${index}/`,
+  }))
 }
 
 describe('compileRegistrations', () => {
@@ -115,6 +118,19 @@ describe('compileRegistrations', () => {
     const { registrations } = compileRegistrations(createPolicy(rules, identities, null))
     const userAgents = hosts.map(host => replayRegistrations(registrations, `https://${host}/`))
     expect(userAgents).toEqual(identities.map(({ uaString }) => uaString))
+  })
+
+  test('registers 40 full-length custom strings', () => {
+    const identities = buildDomainRules(40).map(({ pattern }, index) =>
+      buildIdentity({
+        id: pattern,
+        uaString: `Mozilla/5.0 (Linux; Android 6.0; Nexus 5) AppleWebKit/537.36 (KHTML, like Gecko) Chrome/${index}.0.3112.107 Mobile Safari/537.36`,
+      }),
+    )
+    const rules = buildRules(identities.map(({ id }) => ({ pattern: id, identityId: id })))
+    const { registrations } = compileRegistrations(createPolicy(rules, identities, null))
+    for (const { id, uaString } of identities)
+      expect(replayRegistrations(registrations, `https://${id}/`)).toBe(uaString)
   })
 
   test('stops at the symbol limit, but keeps the default identity and later markers', () => {

@@ -9,7 +9,7 @@ import { type ScopedRecord, VERSION_LENGTH } from './recordTable'
 
 // Up to these counts, WebKit tests the patterns on an unmatched frame faster than it would run the scripts.
 export const MAX_RESOLVER_PATTERN_COUNT = 2000
-const MAX_IDENTITY_PATTERN_COUNT = 8
+const MAX_IDENTITY_PATTERN_COUNT = 24
 
 export interface CompiledRegistrations {
   registrations: ScriptRegistration[]

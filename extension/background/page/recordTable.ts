@@ -1,5 +1,6 @@
 import { findMarkerPath } from '../../content/contentFiles'
 import { encodeRecord, type PageRecord } from '../../content/records'
+import { splitIntoSymbols } from '../../content/symbols'
 
 /** Bounds the time that the browser spends on symbol files in each frame. */
 export const MAX_SYMBOL_COUNT = 4000
@@ -27,7 +28,7 @@ function getRecordId(record: PageRecord): string {
 }
 
 function countSymbols(record: PageRecord): number {
-  return findMarkerPath(record) ? 0 : encodeRecord(record, PLACEHOLDER_VERSION).length
+  return findMarkerPath(record) ? 0 : splitIntoSymbols(encodeRecord(record, PLACEHOLDER_VERSION)).length
 }
 
 export function createRecordTable(): RecordTable {
