@@ -75,14 +75,15 @@ export function compileRecords({ rules, defaultIdentity }: Policy): CompiledReco
     const kind = matchType === 'prefix' ? PREFIX_RECORD : REGEX_RECORD
     const formatPattern = matchType === 'prefix' ? formatHostPattern : formatDomainPattern
     const matchPattern = host ? formatPattern(host) : ALL_URLS
-    if (!addWithIdentity(identity, matchPattern, index => [kind, nextRank, index, pattern])) return false
+    // A rule that exceeds the symbol limit also consumes a rank, which bounds the number of rules that are encoded.
+    const rank = nextRank++
+    if (!addWithIdentity(identity, matchPattern, index => [kind, rank, index, pattern])) return false
     const followsOverlappingDomain = !host || nextLevels.has(host)
     if (followsOverlappingDomain) {
       for (const domainPattern of patternsWithoutCutoff.splice(0)) {
-        table.addRecords([[CUTOFF_RECORD, nextRank]], domainPattern)
+        table.addRecords([[CUTOFF_RECORD, rank]], domainPattern)
       }
     }
-    nextRank++
     return true
   }
 

@@ -4,7 +4,7 @@ import { getSymbolPaths, OVERRIDE_PATH, RESOLVER_PATH } from '../../content/cont
 import { IDENTITY_RECORD } from '../../content/records'
 
 import { compileRecords } from './compileRecords'
-import { limitMatchPatterns } from './matchPatterns'
+import { mergeMatchPatterns } from './matchPatterns'
 import { type ScopedRecord, VERSION_LENGTH } from './recordTable'
 
 // Up to these counts, WebKit tests the patterns on an unmatched frame faster than it would run the scripts.
@@ -51,13 +51,13 @@ export function compileRegistrations(policy: Policy): CompiledRegistrations {
       markerPath ? [markerPath] : getSymbolPaths(record, version),
       // An identity record selects nothing by itself, so it is the only kind whose scope can be widened.
       record[0] === IDENTITY_RECORD
-        ? limitMatchPatterns(matchPatterns, MAX_IDENTITY_PATTERN_COUNT)
+        ? mergeMatchPatterns([matchPatterns], MAX_IDENTITY_PATTERN_COUNT)
         : [...matchPatterns],
     ),
   )
   if (registrations.length > 0) {
-    const allPatterns = new Set(scopedRecords.flatMap(({ matchPatterns }) => [...matchPatterns]))
-    const matches = limitMatchPatterns(allPatterns, MAX_RESOLVER_PATTERN_COUNT)
+    const patternSets = scopedRecords.map(({ matchPatterns }) => matchPatterns)
+    const matches = mergeMatchPatterns(patternSets, MAX_RESOLVER_PATTERN_COUNT)
     registrations.push(
       createRegistration('resolver', [RESOLVER_PATH], matches),
       createRegistration('override', [OVERRIDE_PATH], matches, 'MAIN'),

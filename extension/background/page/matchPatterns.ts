@@ -36,6 +36,12 @@ export function formatDomainPattern(domain: string): string {
 }
 
 /** WebKit parses each match pattern once per file and frame, so above `maxCount` it is cheaper to run everywhere. */
-export function limitMatchPatterns(matchPatterns: ReadonlySet<string>, maxCount: number): string[] {
-  return matchPatterns.size > maxCount || matchPatterns.has(ALL_URLS) ? [ALL_URLS] : [...matchPatterns]
+export function mergeMatchPatterns(patternSets: readonly ReadonlySet<string>[], maxCount: number): string[] {
+  const union = new Set<string>()
+  for (const matchPatterns of patternSets) {
+    for (const matchPattern of matchPatterns) {
+      if (matchPattern === ALL_URLS || union.add(matchPattern).size > maxCount) return [ALL_URLS]
+    }
+  }
+  return [...union]
 }

@@ -24,11 +24,9 @@ export interface RecordTable {
 }
 
 function getRecordId(record: PageRecord): string {
-  return `record-${record.filter(field => typeof field === 'number').join('-')}`
-}
-
-function countSymbols(record: PageRecord): number {
-  return findMarkerPath(record) ? 0 : splitIntoSymbols(encodeRecord(record, PLACEHOLDER_VERSION)).length
+  let id = 'record'
+  for (const field of record) if (typeof field === 'number') id += `-${field}`
+  return id
 }
 
 export function createRecordTable(): RecordTable {
@@ -37,15 +35,21 @@ export function createRecordTable(): RecordTable {
 
   return {
     addRecords(records, matchPattern) {
-      const entries = records.map(record => ({ id: getRecordId(record), record }))
-      const newEntries = entries.filter(({ id }) => !recordsById.has(id))
-      const newSymbolCount = newEntries.reduce((count, { record }) => count + countSymbols(record), symbolCount)
+      let newSymbolCount = symbolCount
+      const scopedRecords = records.map((record): ScopedRecord => {
+        const id = getRecordId(record)
+        const existingRecord = recordsById.get(id)
+        if (existingRecord) return existingRecord
+        const markerPath = findMarkerPath(record)
+        if (!markerPath) newSymbolCount += splitIntoSymbols(encodeRecord(record, PLACEHOLDER_VERSION)).length
+        return { id, record, markerPath, matchPatterns: new Set() }
+      })
       if (newSymbolCount > MAX_SYMBOL_COUNT) return false
       symbolCount = newSymbolCount
-      for (const { id, record } of newEntries) {
-        recordsById.set(id, { id, record, markerPath: findMarkerPath(record), matchPatterns: new Set() })
+      for (const scopedRecord of scopedRecords) {
+        scopedRecord.matchPatterns.add(matchPattern)
+        recordsById.set(scopedRecord.id, scopedRecord)
       }
-      for (const { id } of entries) recordsById.get(id)?.matchPatterns.add(matchPattern)
       return true
     },
     listRecords: () => [...recordsById.values()],
