@@ -11,11 +11,13 @@ import type { ValidationError } from '../../core/result'
 import type { RootStackParams } from '../navigators/routes'
 import { useAppStore } from '../store/useAppStore'
 
+import { useRecordDraft } from './useRecordDraft'
+
 type Fields = Omit<IdentityDraft, 'id'>
 type FieldErrors = Partial<Record<keyof Fields, ValidationError>>
 
 interface IdentityForm {
-  /** The stored identity as it was when the form opened. Undefined for a new identity. */
+  /** Undefined for a new identity. */
   editedIdentity: Identity | undefined
   fields: Fields
   errors: FieldErrors
@@ -27,7 +29,7 @@ interface IdentityForm {
   submitForm(): Promise<boolean>
 }
 
-function createInitialFields(presetId: string | undefined, customIdentities: readonly Identity[]): Fields {
+function createNewFields(presetId: string | undefined, customIdentities: readonly Identity[]): Fields {
   const preset = PRESETS.find(({ id }) => id === presetId)
   if (!preset) return { name: '', uaString: '' }
   return { name: createUniqueName(preset.name, collectUsedNameKeys(customIdentities)), uaString: preset.uaString }
@@ -37,9 +39,13 @@ export function useIdentityForm({ identityId, presetId }: RootStackParams['Ident
   const { t } = useTranslation()
   const customIdentities = useAppStore(state => state.customIdentities)
   const saveIdentity = useAppStore(state => state.saveIdentity)
-  const [editedIdentity] = useState(() => customIdentities.find(({ id }) => id === identityId))
-  const [initialFields] = useState<Fields>(() => editedIdentity ?? createInitialFields(presetId, customIdentities))
-  const [fields, setFields] = useState(initialFields)
+  const [newFields] = useState(() => createNewFields(presetId, customIdentities))
+  const {
+    editedRecord: editedIdentity,
+    fields,
+    hasUnsavedEdits,
+    setFields,
+  } = useRecordDraft(customIdentities, identityId, newFields)
   const [errors, setErrors] = useState<FieldErrors>({})
   const [isSubmitting, setIsSubmitting] = useState(false)
 
@@ -48,7 +54,7 @@ export function useIdentityForm({ identityId, presetId }: RootStackParams['Ident
   }
 
   function setField(fieldName: keyof Fields, value: string): void {
-    setFields(current => ({ ...current, [fieldName]: value }))
+    setFields({ [fieldName]: value })
     setError(fieldName)
   }
 
@@ -75,6 +81,5 @@ export function useIdentityForm({ identityId, presetId }: RootStackParams['Ident
     return false
   }
 
-  const hasUnsavedEdits = fields.name !== initialFields.name || fields.uaString !== initialFields.uaString
   return { editedIdentity, fields, errors, hasUnsavedEdits, isSubmitting, setField, pasteUserAgent, submitForm }
 }

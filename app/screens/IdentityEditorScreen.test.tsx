@@ -1,8 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { getStringAsync } from 'expo-clipboard'
 
+import { applyUserEdit } from '../../core/timestamps'
 import { pressControl, renderApp } from '../../test/app/renderApp'
 import { buildIdentity, getPreset } from '../../test/support/records'
+import { SYNC_INTERVAL_MS } from '../store/triggers'
 
 jest.useFakeTimers()
 
@@ -56,6 +58,18 @@ test('updates an identity in place', async () => {
   await screen.findByRole('heading', { name: 'Identities' })
   await waitFor(async () =>
     expect((await readSnapshot()).identities).toMatchObject([{ id: crawler.id, uaString: 'ExampleBot/2.0' }]),
+  )
+})
+
+test('keeps a change that iCloud made to the other field while the editor was open', async () => {
+  const { readSnapshot, services } = await openEditor('edit')
+  fillField('Name', 'Renamed')
+  const records = [applyUserEdit(crawler, { uaString: 'ExampleBot/2.0' }, Date.now())]
+  await services.syncTransport.pushChanges({ records, purgeKeys: [], nowMs: Date.now() })
+  await act(() => jest.advanceTimersByTimeAsync(SYNC_INTERVAL_MS))
+  await pressControl('Save')
+  await waitFor(async () =>
+    expect((await readSnapshot()).identities).toMatchObject([{ name: 'Renamed', uaString: 'ExampleBot/2.0' }]),
   )
 })
 

@@ -6,13 +6,13 @@ import { type NormalizedPattern, normalizePattern } from '../../../core/rules/pa
 import { validateUniquePattern } from '../../../core/rules/patterns/validateUniquePattern'
 import type { Rule } from '../../../core/rules/rule'
 import { useAppStore } from '../../store/useAppStore'
+import { useRecordDraft } from '../useRecordDraft'
 
 import { useIsIdle } from './useIsIdle'
 
 type RuleFields = Omit<RuleDraft, 'id'>
 
 const NEW_RULE_FIELDS: RuleFields = { matchType: 'domain', pattern: '', identityId: 'chrome-win', enabled: true }
-const FIELD_NAMES = ['matchType', 'pattern', 'identityId', 'enabled'] as const
 
 interface RuleForm {
   /** Undefined for a new rule. */
@@ -30,17 +30,11 @@ interface RuleForm {
 export function useRuleForm(ruleId: string | undefined): RuleForm {
   const rules = useAppStore(state => state.rules)
   const saveRule = useAppStore(state => state.saveRule)
-  const storedRule = useMemo(() => rules.find(({ id }) => id === ruleId), [ruleId, rules])
-  const [initialRule] = useState(storedRule)
-  // Only edited fields are state, so saving keeps a concurrent change to the others from the popup or iCloud.
-  const [edits, setEdits] = useState<Partial<RuleFields>>({})
+  const { editedRecord, fields, hasUnsavedEdits, setFields } = useRecordDraft(rules, ruleId, NEW_RULE_FIELDS)
   const [submittedPattern, setSubmittedPattern] = useState<string | null>(null)
   const [isSubmitting, setIsSubmitting] = useState(false)
 
-  const editedRule = storedRule ?? initialRule
-  const savedFields = editedRule ?? NEW_RULE_FIELDS
-  const { matchType, pattern, identityId, enabled } = { ...savedFields, ...edits }
-  const fields = { matchType, pattern, identityId, enabled }
+  const { matchType, pattern } = fields
   const normalized = useMemo(() => normalizePattern(matchType, pattern), [matchType, pattern])
   const error = normalized.ok
     ? validateUniquePattern({ matchType, pattern: normalized.value.pattern }, rules, ruleId)
@@ -50,14 +44,14 @@ export function useRuleForm(ruleId: string | undefined): RuleForm {
   const isErrorVisible = pattern === submittedPattern || (isIdle && pattern !== '')
 
   return {
-    editedRule,
+    editedRule: editedRecord,
     fields,
     normalized,
     // A new rule would be a duplicate of itself from the moment that it is saved.
     patternError: isErrorVisible && !isSubmitting ? error : null,
-    hasUnsavedEdits: FIELD_NAMES.some(name => fields[name] !== savedFields[name]),
+    hasUnsavedEdits,
     isSubmitting,
-    setFields: changedFields => setEdits(current => ({ ...current, ...changedFields })),
+    setFields,
     async submitForm() {
       setSubmittedPattern(pattern)
       if (error) return false
