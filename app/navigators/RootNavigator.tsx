@@ -40,7 +40,7 @@ export function RootNavigator(): ReactElement | null {
   const loadStatus = useAppStore(state => state.loadStatus)
   const loadProblem = useAppStore(state => (state.storageProblem === 'newerFormat' ? 'newerFormat' : 'loadFailed'))
   const onboardingDone = useAppStore(state => state.settings.onboardingDone)
-  const retryStorage = useAppStore(state => state.retryStorage)
+  const refreshData = useAppStore(state => state.refreshData)
 
   if (loadStatus === 'loading') return null
   if (loadStatus === 'failed') {
@@ -48,7 +48,7 @@ export function RootNavigator(): ReactElement | null {
       <ErrorPage
         title={t(`errors.storage.${loadProblem}.title`)}
         message={t(`errors.storage.${loadProblem}.message`)}
-        onRetry={retryStorage}
+        onRetry={refreshData}
       />
     )
   }

@@ -44,7 +44,7 @@ test('shows progress during an import, then what was imported and why entries we
   const entries = ['new.test', 'example.test'].map(pattern => ({ pattern, matchType: 'domain', identityId: 'none' }))
   let finishReading = () => {}
   const content = new Promise<string>(resolve => (finishReading = () => resolve(JSON.stringify(entries))))
-  jest.spyOn(services.files, 'pickFile').mockResolvedValue({ name: 'a.json', byteCount: 200, readText: () => content })
+  jest.spyOn(services.files, 'pickFile').mockResolvedValue({ byteCount: 200, readText: () => content })
 
   await pressControl(/^Import rules/)
   expect(screen.getByRole('progressbar')).toBeOnTheScreen()
@@ -60,7 +60,7 @@ test('reports a refused import, a failed file picker and a failed export', async
   jest.spyOn(services.files, 'exportFile').mockRejectedValue(new Error('Disk full'))
   jest
     .spyOn(services.files, 'pickFile')
-    .mockResolvedValueOnce({ name: 'a.json', byteCount: 60_000_000, readText: async () => '[]' })
+    .mockResolvedValueOnce({ byteCount: 60_000_000, readText: async () => '[]' })
     .mockRejectedValueOnce(new Error('No access'))
 
   await pressControl(/^Import rules/)

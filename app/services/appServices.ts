@@ -5,7 +5,6 @@ import type { SyncTransport } from '../../core/sync/syncTransport'
 export type DeviceKind = 'iphone' | 'ipad' | 'mac'
 
 export interface PickedFile {
-  name: string
   byteCount: number
   /** Decodes the file as UTF-8. */
   readText(): Promise<string>

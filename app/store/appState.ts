@@ -12,7 +12,7 @@ import type { PickedFile } from '../services/appServices'
 
 /** Each field keeps its object identity until its content changes, and so does each unchanged record. */
 export interface AppData {
-  /** While `failed`, `storageProblem` has the cause and the only valid action is `retryStorage`. */
+  /** While `failed`, `storageProblem` has the cause and the only valid action is `refreshData`. */
   loadStatus: 'loading' | 'ready' | 'failed'
   storageProblem: StorageProblem | null
   /** In first-match order, without tombstones. */
@@ -66,10 +66,8 @@ export interface TransferActions {
 export interface AppActions extends EditActions, TransferActions {
   /** `scope` is the `resetScope` that the user confirmed. Resolves to false, with the data unchanged, on failure. */
   resetAllData(scope: ResetScope): Promise<boolean>
-  /** Reads the extension's changes and status, and starts a sync. The store also does this on its own triggers. */
-  refresh(): Promise<void>
-  /** Repeats the load or write behind `loadFailed`, `saveFailed` or `containerFailed`. */
-  retryStorage(): Promise<void>
+  /** Repeats a failed load or write, reads the extension's changes and status, and starts a sync. */
+  refreshData(): Promise<void>
   /** Clears `recovered` or `unrecoverable`. */
   dismissStorageProblem(): void
 }

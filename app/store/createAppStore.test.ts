@@ -44,7 +44,7 @@ async function startStore(fixture = createFixture()) {
 }
 
 function createPickedFile(content: string) {
-  return { name: 'rules.json', byteCount: content.length, readText: jest.fn(async () => content) }
+  return { byteCount: content.length, readText: jest.fn(async () => content) }
 }
 
 test('an edit is in the state before anything is written, and unchanged fields keep their identity', async () => {
@@ -74,7 +74,7 @@ test('the number of unapplied rules follows the edits made before the extension 
   const { getState, container } = await startStore()
   await flushWork(getState().importRules(createPickedFile(JSON.stringify(buildDomainRules(5)))))
   await writeExtensionStatus(container, { appliedRuleCount: 3, unappliedRuleCount: 2 })
-  await getState().refresh()
+  await getState().refreshData()
   expect(getState().extension).toMatchObject({ state: 'enabled', unappliedRuleCount: 2 })
   await flushWork(getState().setRuleEnabled(getState().rules[0].id, false))
   expect(getState().extension.unappliedRuleCount).toBe(1)
@@ -90,12 +90,12 @@ test('a failed save is reported and retried', async () => {
   expect((await startApp()).getData().rules).toMatchObject([DRAFT])
 })
 
-test('retryStorage repeats a failed load', async () => {
+test('refreshData repeats a failed load', async () => {
   const fixture = createFixture()
   jest.spyOn(fixture.localStorage, 'getItem').mockRejectedValueOnce(new Error('Simulated read failure'))
   const { getState } = await startStore(fixture)
   expect(getState()).toMatchObject({ loadStatus: 'failed', storageProblem: 'loadFailed' })
-  await getState().retryStorage()
+  await getState().refreshData()
   expect(getState()).toMatchObject({ loadStatus: 'ready', storageProblem: null, extension: { state: 'notDetected' } })
 })
 

@@ -63,7 +63,7 @@ export function createAppStore(services: AppServices): AppStore {
     store.setState({ ...selectAppData(store.getState(), extension), loadStatus: 'ready' })
   }
 
-  async function refresh(): Promise<void> {
+  async function refreshData(): Promise<void> {
     if (!dataLayer) await (runningLoad ??= loadData().finally(() => (runningLoad = null)))
     await readContainer()
     requestSync()
@@ -81,15 +81,14 @@ export function createAppStore(services: AppServices): AppStore {
       await ruleStore.deleteBackups().catch(() => undefined)
       return true
     },
-    refresh,
-    retryStorage: refresh,
+    refreshData,
     dismissStorageProblem: () => getDataLayer().replica.dismissNotice(),
   }))
 
   function start(): () => void {
     isStarted = true
-    const removeTriggers = addTriggers(services.syncTransport, { refresh, readContainer, requestSync })
-    void refresh()
+    const removeTriggers = addTriggers(services.syncTransport, { refreshData, readContainer, requestSync })
+    void refreshData()
     return () => {
       isStarted = false
       removeTriggers()

@@ -9,7 +9,7 @@ export const CONTAINER_POLL_INTERVAL_MS = 1500
 export const SYNC_INTERVAL_MS = 30_000
 
 interface TriggerHandlers {
-  refresh(): void
+  refreshData(): void
   readContainer(): void
   requestSync(): void
 }
@@ -17,7 +17,7 @@ interface TriggerHandlers {
 /** Returns the function that removes the triggers. */
 export function addTriggers(
   transport: SyncTransport,
-  { refresh, readContainer, requestSync }: TriggerHandlers,
+  { refreshData, readContainer, requestSync }: TriggerHandlers,
 ): () => void {
   // By default NetInfo polls a Google URL, and iCloud must be the app's only network contact.
   NetInfo.configure({ reachabilityShouldRun: () => false })
@@ -28,7 +28,7 @@ export function addTriggers(
   })
 
   const appStateSubscription = AppState.addEventListener('change', state => {
-    if (state === 'active') refresh()
+    if (state === 'active') refreshData()
   })
   const removeRemoteListener = transport.addRemoteChangeListener(requestSync)
   const timers = [

@@ -9,5 +9,6 @@ export type IdentityDraft = Pick<Identity, 'name' | 'uaString'> & { id?: string 
 
 export interface EditContext {
   nowMs: number
+  /** Returns a new UUID. */
   createId: () => string
 }

@@ -1,6 +1,7 @@
 import * as v from 'valibot'
 
 import { createFailure, createSuccess } from '../createResult'
+import type { EditContext } from '../edits/drafts'
 import { type Identity, MAX_NAME_LENGTH } from '../identities/identity'
 import { createUniqueName, getNameKey } from '../identities/identityNames'
 import { parseUserAgent } from '../identities/parseUserAgent'
@@ -9,7 +10,7 @@ import { DEFAULT_IDENTITY_ID, NO_CHANGE_IDENTITY_ID } from '../identities/reserv
 import { collectUsedNameKeys, normalizeIdentityName, validateUserAgent } from '../identities/validateIdentity'
 import type { Result } from '../result'
 
-import { createRecordMetadata, EntryMetadataSchema, type ImportContext, KeywordSchema, parseEntry } from './importEntry'
+import { createRecordMetadata, EntryMetadataSchema, KeywordSchema, parseEntry } from './importEntry'
 
 export interface IdentityImporter {
   /** Returns the record to add for `entry`, or the reason to skip it. */
@@ -21,7 +22,7 @@ export interface IdentityImporter {
 const IdentityEntrySchema = v.object({ ...EntryMetadataSchema.entries, name: KeywordSchema, uaString: v.string() })
 const NAME_SUFFIX = / \(\d+\)$/
 
-export function createIdentityImporter(identities: readonly Identity[], context: ImportContext): IdentityImporter {
+export function createIdentityImporter(identities: readonly Identity[], context: EditContext): IdentityImporter {
   const liveIdentities = [...indexIdentities(identities).values()]
   const localIds = new Set([DEFAULT_IDENTITY_ID, NO_CHANGE_IDENTITY_ID, ...liveIdentities.map(({ id }) => id)])
   const usedIds = new Set(identities.map(({ id }) => id))

@@ -1,15 +1,10 @@
 import * as v from 'valibot'
 
 import { createFailure, createSuccess } from '../createResult'
+import type { EditContext } from '../edits/drafts'
 import { cleanPastedText } from '../pastedText'
 import type { Result } from '../result'
 import { TimestampSchema, toTimestamp } from '../timestamps'
-
-export interface ImportContext {
-  nowMs: number
-  /** Returns a new UUID. */
-  createId: () => string
-}
 
 interface RecordMetadata {
   id: string
@@ -63,7 +58,7 @@ export function parseEntry<Fields extends EntryMetadata>(
 export function createRecordMetadata(
   entry: EntryMetadata,
   usedIds: Set<string>,
-  { nowMs, createId }: ImportContext,
+  { nowMs, createId }: EditContext,
 ): RecordMetadata {
   // Another device could import a different record under a hand-written id such as "1", and sync would keep only one.
   const id = v.is(UuidSchema, entry.id) && !usedIds.has(entry.id) ? entry.id : createId()

@@ -1,15 +1,15 @@
 import * as v from 'valibot'
 
 import { createSuccess } from '../createResult'
+import type { EditContext } from '../edits/drafts'
 import type { Result } from '../result'
 import type { RecordSet } from '../storage/mergeRecords'
 
 import { createIdentityImporter } from './identityImporter'
-import type { ImportContext } from './importEntry'
 import { parseImportFile } from './importFile'
 import { createRuleImporter, sortRuleEntries } from './ruleImporter'
 
-export interface ImportOptions extends ImportContext {
+export interface ImportOptions extends EditContext {
   /** Receives the completed fraction, between 0 and 1, each time a long import yields to the event loop. */
   onProgress?: (fraction: number) => void
 }

@@ -1,20 +1,14 @@
 import * as v from 'valibot'
 
 import { createFailure, createSuccess } from '../createResult'
+import type { EditContext } from '../edits/drafts'
 import type { Result } from '../result'
 import { normalizePattern } from '../rules/patterns/normalizePattern'
 import { DUPLICATE_RULE_MESSAGE } from '../rules/patterns/validateUniquePattern'
 import { getPatternKey, MATCH_TYPES, type Rule } from '../rules/rule'
 import { ORDER_STEP } from '../rules/ruleOrder'
 
-import {
-  createRecordMetadata,
-  EntryMetadataSchema,
-  FlagSchema,
-  type ImportContext,
-  KeywordSchema,
-  parseEntry,
-} from './importEntry'
+import { createRecordMetadata, EntryMetadataSchema, FlagSchema, KeywordSchema, parseEntry } from './importEntry'
 
 const RuleEntrySchema = v.object({
   ...EntryMetadataSchema.entries,
@@ -39,7 +33,7 @@ export function sortRuleEntries<Item extends { entry: unknown }>(items: readonly
 export function createRuleImporter(
   rules: readonly Rule[],
   resolveIdentityId: (fileId: string) => string | undefined,
-  context: ImportContext,
+  context: EditContext,
 ): (entry: unknown) => Result<Rule> {
   const liveRules = rules.filter(rule => !rule.deleted)
   const usedIds = new Set(rules.map(({ id }) => id))

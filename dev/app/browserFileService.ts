@@ -19,7 +19,7 @@ async function uploadFile(): Promise<PickedFile | null> {
   })
   input.remove()
   const file = input.files?.[0]
-  return file ? { name: file.name, byteCount: file.size, readText: () => file.text() } : null
+  return file ? { byteCount: file.size, readText: () => file.text() } : null
 }
 
 export const browserFileService: FileService = { exportFile: downloadFile, pickFile: uploadFile }

@@ -1,4 +1,4 @@
-import { formatCount } from '../../core/strings'
+import { formatCount, NO_ACCESS_TITLE, UNAPPLIED_RULES_DETAIL } from '../../core/strings'
 
 /** The popup's dynamic text. Its fixed labels are in popup.html. */
 export const TEXT = {
@@ -17,7 +17,7 @@ export const TEXT = {
   notWebsiteTitle: 'Open a website first',
   notWebsiteBody: 'Siteguise switches the identity that websites see. Go to a site, then open Siteguise again.',
   noAccessSubtitle: 'Not allowed on this website',
-  noAccessTitle: 'Safari needs your permission',
+  noAccessTitle: NO_ACCESS_TITLE,
   noAccessBody:
     'Siteguise can only switch identity on websites you allow. It never saves or sends your browsing history.',
   allowAccess: 'Allow on all websites',
@@ -31,7 +31,7 @@ export const TEXT = {
   trailingDotBody: 'Its name ends in a dot. Remove the dot from the address and try again.',
   invalidHostBody: 'Its name can’t be used in a domain rule.',
 
-  browserLimitBody: 'Rules higher in your list come first.',
+  browserLimitBody: UNAPPLIED_RULES_DETAIL,
   formatSkipped: (count: number): string => `${formatCount(count, 'item')} skipped`,
   skippedBody: 'Safari can’t use some saved data. Everything else still applies.',
   unreadableTitle: 'Can’t read the app’s latest rules',

@@ -26,7 +26,7 @@ export function StorageProblemBanner(): ReactElement | null {
   const isFocused = useIsFocused()
   const isWideWindow = useIsWideWindow()
   const problem = useAppStore(state => state.storageProblem)
-  const retryStorage = useAppStore(state => state.retryStorage)
+  const refreshData = useAppStore(state => state.refreshData)
   const dismissStorageProblem = useAppStore(state => state.dismissStorageProblem)
   if (!problem || !isFocused) return null
 
@@ -38,7 +38,7 @@ export function StorageProblemBanner(): ReactElement | null {
           tone={tone}
           title={t(`errors.storage.${problem}.title`)}
           message={t(`errors.storage.${problem}.message`)}
-          action={control === 'retry' ? { label: t('common.retry'), onPress: retryStorage } : undefined}
+          action={control === 'retry' ? { label: t('common.retry'), onPress: refreshData } : undefined}
           onDismiss={control === 'dismiss' ? dismissStorageProblem : undefined}
         />
       </Column>

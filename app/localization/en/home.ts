@@ -1,3 +1,5 @@
+import { NO_ACCESS_TITLE, UNAPPLIED_RULES_DETAIL } from '../../../core/strings'
+
 export const home = {
   extension: 'Safari extension',
   lastActive: 'Last active {{elapsed}}',
@@ -18,11 +20,11 @@ export const home = {
     },
   },
   websiteAccess: {
-    title: 'Safari needs your permission',
+    title: NO_ACCESS_TITLE,
     message: 'Rules apply only on websites where you allow {{productName}}.',
     action: 'Allow all websites',
   },
-  browserLimit: 'Rules higher in your list come first.',
+  browserLimit: UNAPPLIED_RULES_DETAIL,
   reviewRules: 'Review rules',
   skippedRecords: {
     title_one: '1 rule or identity is not valid',

@@ -44,7 +44,7 @@ test('a picked file is read, and its cached copy is deleted', async () => {
   jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [asset] })
   const pickedFile = await createNativeFileService(presentShareSheet).pickFile()
 
-  expect(pickedFile).toMatchObject({ name: 'My rules.json', byteCount: bytes.length })
+  expect(pickedFile).toMatchObject({ byteCount: bytes.length })
   expect(await pickedFile?.readText()).toBe(TEXT)
   expect(cachedCopy.exists).toBe(false)
 })

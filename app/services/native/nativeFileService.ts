@@ -27,7 +27,7 @@ async function pickFile(): Promise<PickedFile | null> {
   if (!asset) return null
 
   const file = new File(asset.uri)
-  return { name: asset.name, byteCount: file.size, readText: () => consumeCachedCopy(file) }
+  return { byteCount: file.size, readText: () => consumeCachedCopy(file) }
 }
 
 /** `presentFile` shows the system UI that saves or shares `fileUrl`, and resolves when that UI closes. */
