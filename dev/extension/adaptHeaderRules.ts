@@ -56,7 +56,7 @@ export function adaptHeaderRules(
   let installedRules: HeaderRule[] | undefined
 
   return {
-    isRegexSupported: options => api.isRegexSupported(options),
+    isRegexSupported: options => api.isRegexSupported({ ...options, regex: excludeFragment(options.regex) }),
     getDynamicRules: async filter => (await api.getDynamicRules(filter)).map(toSafariRule),
     async updateDynamicRules({ removeRuleIds, addRules }) {
       addRules.forEach(checkHeaderRule)

@@ -9,6 +9,7 @@ function setUpAdapter() {
     declarativeNetRequest: {
       ResourceType: {},
       updateSessionRules: jest.fn(),
+      isRegexSupported: jest.fn(),
       getDynamicRules: async () => [...rules],
       updateDynamicRules: async ({ addRules }: { addRules: HeaderRule[] }) => rules.push(...addRules),
     },
@@ -66,6 +67,14 @@ describe('header rules', () => {
     const { addRules } = setUpAdapter()
     await addRules(buildHeaderRule(), buildHeaderRule())
     await expect(addRules(buildHeaderRule())).rejects.toThrow('twice')
+  })
+
+  it('asks Chromium about the same filter that it installs', async () => {
+    const { addRules, rules, browser, chromium } = setUpAdapter()
+    await addRules(buildHeaderRule({ regexFilter: 'a.b$' }))
+    await browser.declarativeNetRequest.isRegexSupported({ regex: 'a.b$', isCaseSensitive: true })
+    const expectedOptions = { regex: rules[0].condition.regexFilter, isCaseSensitive: true }
+    expect(chromium.declarativeNetRequest.isRegexSupported).toHaveBeenCalledWith(expectedOptions)
   })
 
   it('maps domains to topDomains and back', async () => {
