@@ -46,6 +46,18 @@ test('a background that stops during a container write loses nothing', async ({ 
   await expectStoredRules(device, ['example.test chrome-win'])
 })
 
+test('the popup requests its state again when the background stops before it answers', async ({ server, device }) => {
+  await device.openPage(server.getSiteUrl('example.test'))
+  const background = await device.getBackground()
+  await background.evaluate('void (chrome.permissions.contains = () => new Promise(() => {}))')
+  const popup = await device.openPopup()
+  await expect.poll(() => popup.evaluate('chrome.tabs.onUpdated.hasListeners()')).toBe(true)
+  // The popup sends its second request after the same call, so both requests are now pending.
+  await popup.evaluate('chrome.windows.getCurrent()')
+  await device.stopBackground()
+  await expect(getStatusLine(popup)).toHaveText(/^Default/)
+})
+
 test('an update that the browser silently rolls back is reported and saves nothing', async ({ server, device }) => {
   const page = await device.openPage(server.getSiteUrl('example.test'))
   await (
