@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import type { StyleProp, ViewStyle } from 'react-native'
+import type { StyleProp, ViewProps, ViewStyle } from 'react-native'
 
 import type { ColorName } from '../../theme'
 import { Icon, type IconName } from '../icons/Icon'
@@ -7,16 +7,23 @@ import { Icon, type IconName } from '../icons/Icon'
 import { PressableOpacity } from './PressableOpacity'
 import type { LabeledAction } from './TextButton'
 
-export interface IconButtonProps extends LabeledAction {
+export interface IconButtonProps extends LabeledAction, Pick<ViewProps, 'tabIndex'> {
   icon: IconName
   color?: ColorName
   size?: number
   style?: StyleProp<ViewStyle>
 }
 
-export function IconButton({ icon, label, onPress, color = 'textMuted', size, style }: IconButtonProps): ReactElement {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  color = 'textMuted',
+  size,
+  ...props
+}: IconButtonProps): ReactElement {
   return (
-    <PressableOpacity aria-label={label} onPress={() => onPress()} style={style}>
+    <PressableOpacity aria-label={label} onPress={() => onPress()} {...props}>
       <Icon name={icon} color={color} size={size} />
     </PressableOpacity>
   )

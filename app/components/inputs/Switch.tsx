@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
+import { View, type ViewProps } from 'react-native'
 import Animated, { useReducedMotion } from 'react-native-reanimated'
 
 import { createThemedStyles } from '../../hooks/useTheme'
@@ -11,7 +11,7 @@ const THUMB_SIZE = 25
 const THUMB_TRAVEL = TRACK_WIDTH - THUMB_SIZE - 2 * TRACK_PADDING
 const TRANSITION_MS = 140
 
-export interface SwitchProps {
+export interface SwitchProps extends Pick<ViewProps, 'tabIndex'> {
   /** The accessibility label. */
   label: string
   value: boolean
@@ -19,11 +19,16 @@ export interface SwitchProps {
 }
 
 /** Matches the popup's switch. Unlike the system switch, it has a 44 pt target. */
-export function Switch({ label, value, onValueChange }: SwitchProps): ReactElement {
+export function Switch({ label, value, tabIndex, onValueChange }: SwitchProps): ReactElement {
   const styles = useStyles()
   const isMotionReduced = useReducedMotion()
   return (
-    <PressableOpacity role="switch" aria-label={label} aria-checked={value} onPress={() => onValueChange(!value)}>
+    <PressableOpacity
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      tabIndex={tabIndex}
+      onPress={() => onValueChange(!value)}>
       <View style={[styles.track, value && styles.checkedTrack]}>
         <Animated.View
           style={[

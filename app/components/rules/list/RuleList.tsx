@@ -89,7 +89,7 @@ export const RuleList = memo(function RuleList({ rules, query, isDraggable, onEd
           />
           {drag && (
             <DragOverlay drag={drag} pointerY={pointerY}>
-              <RuleRow {...getRowProps(drag.rule)} />
+              <RuleRow {...getRowProps(drag.rule)} tabIndex={-1} />
             </DragOverlay>
           )}
         </View>

@@ -17,6 +17,8 @@ export const HANDLE_WIDTH = MIN_TOUCH_SIZE
 
 export interface RuleRowProps extends RuleSummaryProps {
   isDraggable: boolean
+  /** -1 removes the row's controls from the keyboard focus order. */
+  tabIndex?: -1
   onEdit(rule: Rule): void
   onToggle(rule: Rule): void
   onShowActions(rule: Rule): void
@@ -24,7 +26,7 @@ export interface RuleRowProps extends RuleSummaryProps {
 }
 
 export function RuleRow(props: RuleRowProps): ReactElement {
-  const { rule, identityName, isUnapplied, isDraggable, onEdit, onToggle, onShowActions, onAction } = props
+  const { rule, identityName, isUnapplied, isDraggable, tabIndex, onEdit, onToggle, onShowActions, onAction } = props
   const { id, pattern } = rule
   const { t } = useTranslation()
   const styles = useStyles()
@@ -41,6 +43,7 @@ export function RuleRow(props: RuleRowProps): ReactElement {
       <IconButton
         icon={isDraggable ? 'drag-indicator' : 'more-vert'}
         size={22}
+        tabIndex={tabIndex}
         label={t('rules.row.handleLabel', { pattern })}
         onPress={() => onShowActions(rule)}
         style={[styles.control, styles.handle]}
@@ -49,6 +52,7 @@ export function RuleRow(props: RuleRowProps): ReactElement {
         aria-label={isUnapplied ? `${label}, ${t('rules.limit.mark')}` : label}
         accessibilityHint={t('rules.row.hint')}
         accessibilityActions={actions}
+        tabIndex={tabIndex}
         onAccessibilityAction={({ nativeEvent }) => {
           const action = actions.find(({ name }) => name === nativeEvent.actionName)
           if (action) onAction(rule, action.name)
@@ -61,6 +65,7 @@ export function RuleRow(props: RuleRowProps): ReactElement {
         // Without the key, a recycled row would animate from the previous rule's value.
         key={id}
         label={t('rules.row.switchLabel', { pattern })}
+        tabIndex={tabIndex}
         value={rule.enabled}
         onValueChange={() => onToggle(rule)}
       />
