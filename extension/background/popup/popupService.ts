@@ -9,6 +9,7 @@ import type { Refresher } from '../refresher'
 import { describeSite } from './describeSite'
 import { findActiveTab } from './findActiveTab'
 import { type EditRequest, planPopupEdit, type PopupEdit } from './planPopupEdit'
+import { createTabReloader } from './tabReloader'
 
 interface PopupServiceDependencies {
   browser: BrowserApi
@@ -36,6 +37,7 @@ function toFailure(error: unknown): CommandReport {
  */
 export function startPopupService(dependencies: PopupServiceDependencies): () => Promise<void> {
   const { browser, enforcer, refresher, getReplica, findRedirectSource } = dependencies
+  const reloadTab = createTabReloader(browser)
   let lastSwitchRequest: EditRequest | null = null
   let lastReport: { plan: EnforcementPlan; healthJson: string } | null = null
 
@@ -65,9 +67,7 @@ export function startPopupService(dependencies: PopupServiceDependencies): () =>
         : planPopupEdit(request, { plan, target, redirectSourceUrl, nowMs: Date.now() }),
     )
     if (changedRules.length === 0) return { outcome }
-    const navigation = reopenUrl
-      ? browser.tabs.update(tab.id, { url: reopenUrl })
-      : browser.tabs.reload(tab.id, { bypassCache: true })
+    const navigation = reopenUrl ? browser.tabs.update(tab.id, { url: reopenUrl }) : reloadTab(tab.id)
     // The edit stands even when the tab has closed.
     void navigation.catch(() => undefined)
     return { outcome, isTabReloading: true }

@@ -101,6 +101,25 @@ test('a tile responds at once, and repeated taps end on the last one after the p
   await expectStoredRules(device, ['example.test edge-win'])
 })
 
+test("a tap during the previous tap's reload reaches the server", async ({ server, device }) => {
+  const url = server.getSiteUrl('example.test', '/slow')
+  const page = await device.openPage(url)
+  const popup = await device.openPopup()
+  const firstReload = new Promise<() => void>(resolve =>
+    server.addRoute('/slow', request =>
+      request.headers.get('User-Agent') === CHROME.uaString
+        ? new Promise(sendResponse => resolve(() => sendResponse(undefined)))
+        : undefined,
+    ),
+  )
+  await getTile(popup, CHROME.name).click()
+  const finishFirstReload = await firstReload
+  await getTile(popup, EDGE.name).click()
+  await expect(getStatusLine(popup)).toContainText(EDGE.name)
+  finishFirstReload()
+  await expectIdentity(page, EDGE.uaString)
+})
+
 test('acceptance 9: a paused rule gives the default identity and can be resumed', async ({ server, device }) => {
   await device.publishSnapshot({ rules: buildRules([{}]), settings: { defaultIdentityId: EDGE.id } })
   const page = await device.openPage(server.getSiteUrl('example.test'))
